@@ -15,6 +15,9 @@ emergencyNumbers:
     label: Gas leak
     kind: emergency
     note: England, Scotland and Wales.
+  - number: '0800 002 001'
+    label: Gas leak, Northern Ireland
+    kind: emergency
   - number: '111'
     label: Urgent NHS advice
     kind: help

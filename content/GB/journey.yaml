@@ -36,6 +36,7 @@
 - id: get-cas
   title: Accept your offer and get your CAS
   description: Your university issues this reference once you meet its conditions. Check that the Student visa is open to your nationality before paying a deposit.
+  appliesTo: Students who need a Student visa.
   movers: [studying]
   phase: beforeYouGo
   guide: start-studying
@@ -157,6 +158,7 @@
 - id: apply-family-visa
   title: Apply before the family travels
   description: Each joining relative needs their own permission. Coming as a visitor and switching later is normally not allowed.
+  appliesTo: Joining relatives who are not British or Irish and hold no UK status.
   movers: [family]
   phase: beforeYouGo
   waitsFor: [collect-family-evidence]
@@ -280,7 +282,7 @@
 
 - id: prove-right-to-work
   title: Give your employer a share code
-  description: The employer has to check your right to work before your first shift.
+  description: The employer has to check your right to work before your first shift. British and Irish citizens show a passport instead.
   movers: [working]
   phase: firstDays
   waitsFor: [check-evisa]
@@ -294,7 +296,7 @@
 
 - id: register-gp
   title: Register with a GP
-  description: It is free, and gives you an NHS number. Fill in a form for each family member.
+  description: It is free, and opens the way to specialist care. Fill in a form for each family member.
   movers: [relocating, studying, working, family, startingOver]
   phase: firstMonth
   guide: register-with-gp
@@ -408,7 +410,7 @@
 
 - id: get-uk-licence
   title: Exchange your licence or book driving tests
-  description: Most non-EU licences stop being valid 12 months after you become resident, and test queues are long.
+  description: In England, Scotland and Wales, most non-EU licences stop being valid 12 months after you become resident. Test queues are long. Northern Ireland has its own system.
   appliesTo: Drivers with a foreign licence.
   movers: [relocating, working, family]
   phase: settlingIn
