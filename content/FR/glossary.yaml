@@ -1,6 +1,10 @@
 - term: préfecture
   definition: The state's office in each département. It decides on residence permits.
   guide: renew-permit
+- term: non-European
+  aliases: [non-Europeans]
+  definition: In French residence rules, from outside the EU, Iceland, Liechtenstein, Norway and Switzerland. British newcomers count as non-European.
+  guide: start-relocating
 - term: mairie
   definition: The town hall, which handles primary school enrolment, childcare and civil records.
   guide: school

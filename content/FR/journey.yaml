@@ -42,7 +42,7 @@
 - id: request-student-visa
   title: Request your student visa
   description: Apply on France-Visas as soon as you are admitted, since summer appointments go fast.
-  appliesTo: Non-European students.
+  appliesTo: Students who are not EU, EEA or Swiss citizens.
   movers: [studying]
   phase: beforeYouGo
   waitsFor: [secure-admission]
@@ -65,7 +65,7 @@
 - id: get-work-authorisation
   title: Have your employer obtain the work authorisation
   description: The company applies online and sends you the approval. Ask whether a talent permit would suit you better.
-  appliesTo: Non-Europeans, except those on talent routes.
+  appliesTo: Workers who are not EU, EEA or Swiss citizens, except those on talent routes.
   movers: [working]
   phase: beforeYouGo
   guide: start-working
@@ -79,7 +79,7 @@
 - id: request-work-visa
   title: Request your work visa
   description: The type follows your contract. Give notice at home only when it is in your passport.
-  appliesTo: Non-European workers.
+  appliesTo: Workers who are not EU, EEA or Swiss citizens.
   movers: [working]
   phase: beforeYouGo
   waitsFor: [get-work-authorisation]
@@ -111,6 +111,7 @@
 - id: arrange-lodging-proof
   title: Get proof of where you will stay
   description: Print your bookings, or ask your host to obtain an attestation d'accueil from their town hall. A visa request needs this as well.
+  appliesTo: Visitors from outside the EU, EEA and Switzerland.
   movers: [travelling]
   phase: beforeYouGo
   guide: start-travelling
@@ -148,7 +149,7 @@
 - id: request-family-visas
   title: Request the visas at the French consulate
   description: Relatives should wait abroad for the right visa instead of entering as tourists.
-  appliesTo: Non-European relatives.
+  appliesTo: Relatives who are not EU, EEA or Swiss citizens.
   movers: [family]
   phase: beforeYouGo
   waitsFor: [prepare-family-file]
@@ -221,7 +222,7 @@
 - id: review-exit-date
   title: Review your leaving date before changing plans
   description: Extra days anywhere in the Schengen area count towards the same limit, and a visa may allow fewer than 90.
-  appliesTo: Non-European visitors.
+  appliesTo: Visitors from outside the EU, EEA and Switzerland.
   movers: [travelling]
   phase: firstMonth
   guide: start-travelling
@@ -278,6 +279,24 @@
       url: https://www.service-public.gouv.fr/particuliers/vosdroits/F16162
       publisher: Service Public
 
+- id: request-eu-family-card
+  title: If you join an EU, EEA or Swiss citizen, request your card
+  description: Apply on the ANEF site as the family member of a European citizen. A late request brings an extra charge.
+  appliesTo: Only adults from outside the EU, EEA and Switzerland who join a citizen of one of those countries other than France.
+  movers: [family]
+  phase: firstDays
+  guide: start-family
+  due:
+    anchor: arrival
+    amount: 3
+    unit: months
+    rule: Within 3 months of entering France.
+    legal: true
+    source:
+      title: Residence card for a European citizen's relative
+      url: https://www.service-public.gouv.fr/particuliers/vosdroits/F19315
+      publisher: Service Public
+
 - id: open-account
   title: Open an account and download your RIB
   description: Pay, refunds and benefits all need it. After a refusal, ask the Banque de France to name a bank.
@@ -332,7 +351,7 @@
   phase: firstMonth
   waitsFor: [open-account]
   guide: health-insurance
-  documents: [Passport and permit, Full birth certificate, Proof of address, RIB]
+  documents: [Passport and permit, Full birth certificate unless you fled your country, Proof of address, RIB]
 
 - id: enrol-children
   title: Enrol your children in school
@@ -388,7 +407,7 @@
 - id: exchange-licence
   title: Request the exchange of your driving licence
   description: The legal limit is one year, usually counted from visa validation or your first card. Not all countries' licences can be exchanged.
-  appliesTo: Drivers with a non-European licence, other than students.
+  appliesTo: Drivers with a licence from outside the EU or EEA, except students and holders of a British licence issued before 2021.
   movers: [relocating, working, family]
   phase: settlingIn
   guide: driving
@@ -402,6 +421,7 @@
 - id: file-tax-return
   title: File your first tax return
   description: Do it in the spring after the year you arrive, even with no income, and list your accounts abroad.
+  appliesTo: People whose home or main job is now in France.
   movers: [relocating, studying, working, family, startingOver]
   phase: settlingIn
   guide: income-tax
@@ -409,7 +429,7 @@
 - id: plan-renewal
   title: Mark your renewal window
   description: Most online requests must be made between 4 and 2 months before your permit expires. Work out those dates from your own document.
-  appliesTo: Non-Europeans who want to stay beyond their present permit.
+  appliesTo: People who want to stay beyond their present visa or residence card.
   movers: [relocating, studying, working, family]
   phase: settlingIn
   guide: renew-permit
