@@ -44,7 +44,7 @@
   definition: A notice from USCIS, such as a receipt or an approval.
   guide: start-working
 - term: advance parole
-  definition: A permit to travel abroad and ask to return while certain applications are pending. It does not guarantee entry.
+  definition: A permit to travel abroad and ask to return while certain applications are pending. It does not guarantee entry, and is risky after time here without permission.
   guide: start-family
 - term: adjustment of status
   definition: Applying for a green card from inside the US.

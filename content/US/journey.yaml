@@ -69,6 +69,7 @@
 - id: choose-mailing-address
   title: Choose a US address for your green card
   description: Your green card and Social Security card come by mail. Pick an address that will be safe for several months, and confirm it at the border.
+  appliesTo: People who arrive on an immigrant visa.
   movers: [relocating]
   phase: beforeYouGo
   guide: start-relocating
@@ -266,6 +267,7 @@
 - id: complete-i-9
   title: Complete Form I-9 with your employer
   description: Fill in your part by your first day, then show original documents within 3 business days of starting.
+  appliesTo: Everyone hired as an employee in the US.
   movers: [working]
   phase: firstDays
   guide: right-to-work
@@ -306,7 +308,7 @@
     anchor: moveIn
     amount: 10
     unit: days
-    rule: Within 10 days of each move to a new address.
+    rule: Within 10 days of each move. An immigration court must be told sooner, within 5 days.
     legal: true
     source:
       title: How to change your address
@@ -375,7 +377,7 @@
 
 - id: check-selective-service
   title: Check your Selective Service registration
-  description: Registration was due to become automatic in December 2026. Confirm on the official site that you are listed, since a gap can harm a citizenship application.
+  description: Registration was due to become automatic in December 2026. Confirm on the official site that you are listed, since a gap can harm a citizenship application. If you have no status, get legal advice now.
   appliesTo: Men aged 18 to 25 who live in the US, except those with a valid temporary visa status.
   movers: [relocating, family, startingOver]
   phase: firstMonth
@@ -387,8 +389,8 @@
     rule: You must be registered within 30 days of arriving.
     legal: true
     source:
-      title: Who needs to register
-      url: https://www.sss.gov/register/who-needs-to-register/
+      title: Registration for immigrants
+      url: https://www.sss.gov/register/immigrants/
       publisher: Selective Service System
 
 - id: get-state-id
@@ -448,7 +450,7 @@
     anchor: arrival
     amount: 364
     unit: days
-    rule: Within one year of your last arrival in the US. Do not wait for the last day.
+    rule: Within one year of the day you last entered the US. Check that date on your entry papers, and do not wait for the last day.
     legal: true
     source:
       title: Obtaining asylum in the United States
