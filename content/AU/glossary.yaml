@@ -52,7 +52,7 @@
   guide: medicare-and-insurance
 - term: OSHC
   aliases: [Overseas Student Health Cover]
-  definition: The health insurance that Student visa holders must keep for their whole stay.
+  definition: The health insurance that nearly all Student visa holders must keep for their whole stay.
   guide: medicare-and-insurance
 - term: bulk billing
   aliases: [bulk bill]

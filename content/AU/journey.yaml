@@ -77,6 +77,7 @@
 - id: get-coe
   title: Accept your offer and get your CoE
   description: Make sure that the course is on the CRICOS register, and pay the deposit to the provider itself.
+  appliesTo: Students who need a Student visa.
   movers: [studying]
   phase: beforeYouGo
   guide: start-studying
@@ -93,6 +94,7 @@
 - id: buy-oshc
   title: Buy Overseas Student Health Cover
   description: The policy has to begin on the day you land, not on the first day of class, and last for your whole stay.
+  appliesTo: Student visa applicants. Some from Belgium, Norway and Sweden are exempt.
   movers: [studying]
   phase: beforeYouGo
   guide: medicare-and-insurance
@@ -100,6 +102,7 @@
 - id: lodge-student-visa
   title: Lodge your Student visa application
   description: Since October 2026 most people must apply from outside Australia, and family can be included only in limited cases.
+  appliesTo: Students who do not already have a visa that allows their course.
   movers: [studying]
   phase: beforeYouGo
   waitsFor: [get-coe, buy-oshc]
@@ -119,6 +122,7 @@
 - id: confirm-work-visa
   title: Get your work visa and read its conditions
   description: A sponsored visa ties you to an employer and occupation. A working holiday visa usually allows 6 months with each employer.
+  appliesTo: Workers who need a visa in advance. Most New Zealand citizens get one on arrival.
   movers: [working]
   phase: beforeYouGo
   guide: start-working
@@ -203,7 +207,7 @@
 - id: ask-crisis-payment
   title: If you came on a humanitarian visa, ask for Crisis Payment
   description: Ring Centrelink on 131 202, or check that your caseworker has done so. You then have 14 days to finish the claim.
-  appliesTo: Only people arriving for the first time on a refugee or humanitarian visa.
+  appliesTo: Only people arriving for the first time on a refugee or humanitarian visa (subclasses 200 to 204).
   movers: [startingOver]
   phase: firstDays
   guide: start-starting-over
@@ -214,8 +218,8 @@
     rule: Contact Centrelink within 7 days of first arriving in Australia.
     legal: true
     source:
-      title: Crisis Payment
-      url: https://www.servicesaustralia.gov.au/crisis-payment
+      title: Who can get Crisis Payment for humanitarian entrants
+      url: https://www.servicesaustralia.gov.au/who-can-get-crisis-payment-for-humanitarian-entrants?context=52756
       publisher: Services Australia
 
 - id: get-mobile-number
@@ -268,6 +272,7 @@
 - id: give-provider-address
   title: Give your education provider your address
   description: This is a visa condition, and temporary accommodation counts. Repeat it within 7 days whenever you move.
+  appliesTo: Student visa (subclass 500) holders whose visa was granted outside Australia. The rule on moving applies to all holders.
   movers: [studying]
   phase: firstDays
   guide: start-studying
