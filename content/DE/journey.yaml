@@ -240,7 +240,8 @@
 
 - id: register-address
   title: Register your address
-  description: Do the Anmeldung at the Bürgeramt and keep the certificate. Your tax ID, most banks and the immigration office depend on it.
+  description: Do the Anmeldung at the Bürgeramt and keep the certificate. Your tax ID, most banks and the immigration office depend on it. In a reception centre, ask whether staff register you.
+  appliesTo: Everyone who moves into a home, unless you normally live abroad and stay for no more than 3 months.
   movers: [relocating, studying, working, family, startingOver]
   phase: firstDays
   waitsFor: [find-home]
@@ -385,8 +386,8 @@
 - id: exchange-driving-licence
   title: Exchange your driving licence
   description: Apply in your first weeks, because tests and processing take months. An application does not let you keep driving.
-  appliesTo: Drivers with a licence from outside the EU or EEA.
-  movers: [relocating, working, family]
+  appliesTo: Drivers who take up residence in Germany with a licence from outside the EU or EEA.
+  movers: [relocating, studying, working, family, startingOver]
   phase: settlingIn
   waitsFor: [register-address]
   guide: driving
