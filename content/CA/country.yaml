@@ -32,7 +32,7 @@ emergencyNumbers:
   - number: '211'
     label: Shelter, food and local services
     kind: help
-    note: Also finds your province's family violence line.
+    note: You can also ask for your province's family violence line.
   - number: '1-800-668-6868'
     label: Kids Help Phone
     kind: help

@@ -67,7 +67,7 @@
   definition: The independent tribunal that decides refugee claims and some immigration appeals.
   guide: asylum
 - term: Basis of Claim
-  definition: The form in which you explain why you need refugee protection. It has a strict deadline.
+  definition: The part of a refugee claim in which you explain why you need protection. It has a strict deadline.
   guide: asylum
 - term: Safe Third Country Agreement
   definition: The agreement under which most people who come by land from the United States to claim asylum are sent back.

@@ -1,6 +1,7 @@
 - id: check-permanent-residence-papers
   title: Check your permanent residence papers
   description: Read the names and expiry date on your Confirmation of Permanent Residence, and plan to arrive before it expires. Report any marriage or birth first.
+  appliesTo: If you have been approved for permanent residence.
   movers: [relocating]
   phase: beforeYouGo
   guide: start-relocating
@@ -45,6 +46,7 @@
 - id: apply-for-study-permit
   title: Apply for your study permit
   description: Check the current processing time for your country, and wait for approval before you book a flight.
+  appliesTo: Most students who are not Canadian citizens or permanent residents.
   movers: [studying]
   phase: beforeYouGo
   waitsFor: [confirm-school]
@@ -82,6 +84,7 @@
 - id: get-work-permit-approval
   title: Get your work permit approved
   description: Check whether you need a permit and whether it will name one employer. Wait for the approval letter before you resign or fly.
+  appliesTo: Most workers who are not Canadian citizens or permanent residents.
   movers: [working]
   phase: beforeYouGo
   guide: right-to-work
@@ -209,7 +212,7 @@
 
 - id: get-phone
   title: Get your phone working
-  description: A prepaid SIM or eSIM needs no credit history. Save 911 for emergencies and 811 for health advice.
+  description: A prepaid SIM or eSIM needs no credit history. Save 911 for emergencies and, in most provinces, 811 for health advice.
   movers: [relocating, studying, working, travelling, family, startingOver]
   phase: firstDays
   guide: phone-and-internet
