@@ -8,6 +8,8 @@ import {
   languageCodeSchema,
 } from './primitives';
 
+export const CONTENT_LANGUAGE = 'en';
+
 export const TOPICS = ['arrival', 'housing', 'health', 'banking', 'education', 'work'] as const;
 export const MOVERS = ['relocating', 'studying', 'working', 'travelling', 'family', 'startingOver'] as const;
 export const AUDIENCES = ['all', 'student', 'worker', 'family', 'refugee'] as const;
@@ -29,6 +31,10 @@ export const PACK_COLLECTIONS = [
   'journeySteps',
 ] as const;
 export type PackCollection = (typeof PACK_COLLECTIONS)[number];
+
+export function getGlobalScamId(slug: string): string {
+  return `global-${slug}`;
+}
 
 const lineSchema = createTextSchema(600);
 const optionalLinesSchema = z.array(lineSchema).default([]);
@@ -53,6 +59,7 @@ export type EmergencyNumber = z.infer<typeof emergencyNumberSchema>;
 export const countrySchema = z.object({
   code: countryCodeSchema,
   name: lineSchema,
+  aliases: optionalLinesSchema,
   currency: currencyCodeSchema,
   languages: z.array(languageCodeSchema).min(1),
   timeZones: z.tuple([lineSchema], lineSchema),

@@ -1,4 +1,5 @@
 name: Germany
+aliases: [Deutschland]
 currency: EUR
 languages: [de]
 timeZones: [Europe/Berlin]

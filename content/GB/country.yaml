@@ -1,4 +1,5 @@
 name: United Kingdom
+aliases: [UK, Great Britain, England, Scotland, Wales, Northern Ireland]
 currency: GBP
 languages: [en]
 timeZones: [Europe/London]

@@ -1,4 +1,5 @@
 name: United States
+aliases: [USA, America]
 currency: USD
 languages: [en, es]
 timeZones:
