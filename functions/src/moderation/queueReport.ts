@@ -1,0 +1,66 @@
+import { type DocumentSnapshot, FieldValue } from 'firebase-admin/firestore';
+
+import { getTargetPath, TARGET_KINDS } from './targets';
+import { queryReportsOf } from '../../../models/queries';
+import { reportSchema, type ReportTarget } from '../../../models/reports';
+import { buildQuery, getRef, hashParts, requireDocument, runTransaction } from '../shared/database';
+
+const REPORT_COUNT_TO_HIDE = 3;
+
+/** Without this check, anyone who guessed an id could copy a private text to the editors. */
+async function canReport(
+  reporterId: string,
+  report: ReportTarget,
+  target: DocumentSnapshot,
+): Promise<boolean> {
+  if (report.targetType === 'message') {
+    return (await getRef(`users/${reporterId}/inbox/${report.conversationId}`).get()).exists;
+  }
+  const { recipientField } = TARGET_KINDS[report.targetType];
+  return !recipientField || target.get(recipientField) === reporterId;
+}
+
+function buildQueueEntry({ targetType }: ReportTarget, target: DocumentSnapshot): Record<string, unknown> {
+  const { authorField, textFields } = TARGET_KINDS[targetType];
+  return {
+    status: 'open',
+    decision: null,
+    targetType,
+    targetPath: target.ref.path,
+    authorId: authorField ? target.get(authorField) : target.id,
+    text: textFields.map((field) => target.get(field)).join('\n\n'),
+    thumbnail: target.get('thumbnail') ?? null,
+    openedAt: FieldValue.serverTimestamp(),
+  };
+}
+
+/** Recounts the reports that no decision has retired, keeps a copy for editors, and hides public content at three. */
+export function queueReport(reporterId: string, report: ReportTarget): Promise<void> {
+  const targetPath = getTargetPath(report);
+  return runTransaction(async (transaction) => {
+    const entry = await transaction.get(getRef(`moderationQueue/${hashParts(targetPath)}`));
+    const target = await transaction.get(getRef(targetPath));
+    if (!target.exists || !(await canReport(reporterId, report, target))) return;
+
+    const decidedAt: number = entry.get('decidedAt')?.toMillis() ?? 0;
+    const reasons = (await buildQuery(queryReportsOf(report.targetId)).get()).docs
+      .map((snapshot) => requireDocument(snapshot, reportSchema))
+      .filter((other) => getTargetPath(other) === targetPath && other.createdAt > decidedAt)
+      .map(({ reason }) => reason);
+    if (reasons.length === 0) return;
+
+    // The copy is made at the first report, so that the author cannot edit the evidence away.
+    const openingFields = entry.get('status') === 'open' ? {} : buildQueueEntry(report, target);
+    const shouldHide =
+      TARGET_KINDS[report.targetType].isPublic &&
+      reasons.length >= REPORT_COUNT_TO_HIDE &&
+      target.get('status') !== 'hidden';
+    const hidingFields = shouldHide ? { statusBeforeHiding: target.get('status') } : {};
+    transaction.set(
+      entry.ref,
+      { ...openingFields, ...hidingFields, reasons, reportCount: reasons.length },
+      { merge: true },
+    );
+    if (shouldHide) transaction.update(target.ref, { status: 'hidden' });
+  });
+}
