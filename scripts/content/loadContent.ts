@@ -1,7 +1,5 @@
 import * as flagSvgs from 'country-flag-icons/string/3x2';
 
-import type { CountryPack, ScamArticle } from '../../models/content';
-import { countryCodeSchema } from '../../models/primitives';
 import { ContentReader } from './ContentReader';
 import {
   benefitFileSchema,
@@ -12,6 +10,8 @@ import {
   scamFileSchema,
 } from './fileSchemas';
 import { findReferenceProblems } from './findReferenceProblems';
+import type { CountryPack, ScamArticle } from '../../models/content';
+import { countryCodeSchema } from '../../models/primitives';
 
 const GLOBAL_SCOPE = 'global';
 
