@@ -1,0 +1,1 @@
+export { isSupported as isPasskeySupported } from 'react-native-passkeys';

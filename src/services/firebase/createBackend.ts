@@ -1,0 +1,16 @@
+import { type FirebaseOptions, initializeApp } from 'firebase/app';
+import { initializeAuth } from 'firebase/auth';
+import { getFirestore, setLogLevel } from 'firebase/firestore';
+import { getFunctions } from 'firebase/functions';
+
+import { authPersistence } from './authPersistence';
+import type { Backend } from './backend';
+
+export function createBackend(options: FirebaseOptions, operatorEmail: string): Backend {
+  const app = initializeApp(options);
+  // Firestore logs being offline as an error. Here it is a normal state, which the screens report.
+  setLogLevel('silent');
+  // Unlike getAuth, initializeAuth loads no sign-in iframe, so a guest makes no Auth request.
+  const auth = initializeAuth(app, { persistence: authPersistence });
+  return { auth, firestore: getFirestore(app), functions: getFunctions(app), operatorEmail };
+}

@@ -1,0 +1,20 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import { clearPersonalState } from './preferencesSlice';
+import type { DeviceState } from '../../models/deviceState';
+
+const initialState: DeviceState['drafts'] = {};
+
+export const draftsSlice = createSlice({
+  name: 'drafts',
+  initialState,
+  reducers: {
+    setDraft(state, { payload }: PayloadAction<{ conversationId: string; text: string }>) {
+      if (payload.text) state[payload.conversationId] = payload.text;
+      else delete state[payload.conversationId];
+    },
+  },
+  extraReducers: (builder) => builder.addCase(clearPersonalState, () => initialState),
+});
+
+export const { setDraft } = draftsSlice.actions;

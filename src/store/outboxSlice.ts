@@ -1,0 +1,16 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import { clearPersonalState } from './preferencesSlice';
+import type { OutboxEntry } from '../../models/writes';
+
+const initialState: OutboxEntry[] = [];
+
+/** Mirrors the Outbox service, so that screens can show queued writes. */
+export const outboxSlice = createSlice({
+  name: 'outbox',
+  initialState,
+  reducers: { setOutboxEntries: (_state, { payload }: PayloadAction<OutboxEntry[]>) => payload },
+  extraReducers: (builder) => builder.addCase(clearPersonalState, () => initialState),
+});
+
+export const { setOutboxEntries } = outboxSlice.actions;

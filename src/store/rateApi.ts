@@ -1,0 +1,20 @@
+import { z } from 'zod';
+
+import { api } from './api/api';
+import { defineCachedQuery } from './api/cachedQuery';
+import { rateSchema } from '../../models/money';
+import { queryByFields } from '../../models/querySpec';
+import { fetchDocuments } from '../services/firebase/reads';
+
+export const { useRatesQuery } = api.injectEndpoints({
+  endpoints: (build) => ({
+    rates: build.query(
+      defineCachedQuery({
+        schema: z.array(rateSchema),
+        retention: 'content',
+        getKey: () => 'rates',
+        fetch: () => fetchDocuments(queryByFields('rates'), rateSchema),
+      }),
+    ),
+  }),
+});
