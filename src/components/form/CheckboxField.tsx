@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { type FieldValues, useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { FieldProps } from './FieldFrame';
+import { AppText } from '../ui/AppText';
+import { Checkbox } from '../ui/Checkbox';
+import { Column } from '../ui/Stack';
+
+export function CheckboxField<Input extends FieldValues, Output>({
+  control,
+  name,
+  label,
+}: FieldProps<Input, Output>): ReactNode {
+  const { t } = useTranslation();
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <Column gap="none">
+      <Checkbox label={label} isChecked={field.value} onChange={field.onChange} />
+      {fieldState.error && (
+        <AppText role="alert" variant="detail" color="danger">
+          {t('form.mustConfirm')}
+        </AppText>
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import type { Control, FieldValues, Path } from 'react-hook-form';
+
+import { createThemedStyles } from '../../theme/themedStyles';
+import { RADIUS, SPACING } from '../../theme/tokens';
+import { AppText } from '../ui/AppText';
+import { Column, Row } from '../ui/Stack';
+
+/** The props that tie a field to its form. */
+export interface FieldProps<Input extends FieldValues, Output> {
+  control: Control<Input, unknown, Output>;
+  name: Path<Input>;
+  label: string;
+  hint?: string;
+}
+
+interface FieldFrameProps {
+  label: string;
+  hint?: string;
+  error?: string;
+  counter?: string;
+  children: ReactNode;
+}
+
+/** Puts a label above a control, and its hint or error below. */
+export function FieldFrame({ label, hint, error, counter, children }: FieldFrameProps): ReactNode {
+  const note = error ?? hint;
+  return (
+    <Column gap="xs">
+      <AppText variant="label">{label}</AppText>
+      {children}
+      {note || counter ? (
+        <Row isTopAligned>
+          <Column isFlexible>
+            <AppText
+              role={error ? 'alert' : undefined}
+              variant="detail"
+              color={error ? 'danger' : 'secondary'}
+            >
+              {note}
+            </AppText>
+          </Column>
+          <AppText variant="detail" color="secondary" direction="ltr">
+            {counter}
+          </AppText>
+        </Row>
+      ) : null}
+    </Column>
+  );
+}
+
+export const useFieldBoxStyles = createThemedStyles((palette) => ({
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    minHeight: 56,
+    paddingStart: SPACING.md,
+    paddingEnd: SPACING.sm,
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+    borderColor: palette.outline,
+    backgroundColor: palette.card,
+  },
+  focused: { borderColor: palette.foreground.primary, boxShadow: `0 0 0 1px ${palette.foreground.primary}` },
+  invalid: { borderColor: palette.foreground.danger, boxShadow: `0 0 0 1px ${palette.foreground.danger}` },
+}));

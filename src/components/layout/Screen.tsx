@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+
+import { ActionBar } from './ActionBar';
+import { BackButton } from './BackButton';
+import { HeaderPanel } from './HeaderPanel';
+import { MIN_TOUCH_SIZE } from '../../theme/tokens';
+import { AppText } from '../ui/AppText';
+import { Column, Row } from '../ui/Stack';
+
+interface ScreenProps {
+  title: string;
+  /** A tab has a larger title and no back button. */
+  isTab?: boolean;
+  headerActions?: ReactNode;
+  /** A search field or filters, below the title. */
+  headerContent?: ReactNode;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function Screen({
+  title,
+  isTab = false,
+  headerActions,
+  headerContent,
+  footer,
+  children,
+}: ScreenProps): ReactNode {
+  return (
+    // Android draws edge to edge and does not resize the window, so both platforms need the padding.
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <HeaderPanel>
+        <Row gap="md" style={styles.titleRow}>
+          {!isTab && <BackButton />}
+          <Column isFlexible>
+            <AppText role="heading" variant={isTab ? 'headline' : 'title'}>
+              {title}
+            </AppText>
+          </Column>
+          {headerActions}
+        </Row>
+        {headerContent}
+      </HeaderPanel>
+      {children}
+      {footer ? <ActionBar>{footer}</ActionBar> : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  titleRow: { minHeight: MIN_TOUCH_SIZE },
+});

@@ -1,0 +1,10 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+
+import { useOptionalMemberId } from './useSession';
+import type { InboxEntry } from '../../models/messaging';
+import { useInboxAlertsQuery } from '../store/inboxApi';
+
+/** The unread conversations that are not muted, archived or requests, newest first. */
+export function useInboxAlerts(): InboxEntry[] | undefined {
+  return useInboxAlertsQuery(useOptionalMemberId() ?? skipToken).currentData?.items;
+}

@@ -1,0 +1,47 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useMemo } from 'react';
+import type { z } from 'zod';
+
+import type { QueryState } from './queryState';
+import { useOptionalMemberId } from './useSession';
+import { applyQueuedWrites } from '../../models/writes';
+import { useAppSelector } from '../store/hooks';
+import {
+  MEMBER_COLLECTION_SCHEMAS,
+  type MemberCollectionName,
+  useMemberCollectionQuery,
+} from '../store/memberApi';
+
+type MemberDocument<Name extends MemberCollectionName> = z.infer<(typeof MEMBER_COLLECTION_SCHEMAS)[Name]>;
+
+interface MemberCollection<T> extends QueryState<T[]> {
+  /** Usable while the query loads: it then holds only the queued writes. */
+  items: T[];
+}
+
+const NO_DOCUMENTS: never[] = [];
+
+/** Returns the member's documents with their queued writes applied. A guest has none. */
+export function useMemberCollection<Name extends MemberCollectionName>(
+  name: Name,
+): MemberCollection<MemberDocument<Name>> {
+  const memberId = useOptionalMemberId();
+  const { currentData, error, isFetching } = useMemberCollectionQuery(
+    memberId ? { memberId, name } : skipToken,
+    {
+      refetchOnMountOrArgChange: false,
+    },
+  );
+  const outboxEntries = useAppSelector((state) => state.outbox);
+  const items = useMemo(
+    () =>
+      applyQueuedWrites<{ id: string }>(
+        currentData?.items ?? NO_DOCUMENTS,
+        outboxEntries,
+        `users/${memberId}/${name}`,
+        MEMBER_COLLECTION_SCHEMAS[name],
+      ) as MemberDocument<Name>[],
+    [currentData, outboxEntries, memberId, name],
+  );
+  return { items, error, isFetching, currentData: currentData || !memberId ? items : undefined };
+}
