@@ -1,0 +1,33 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useChat } from './ChatContext';
+import { RADIUS } from '../../theme/tokens';
+import { PhotoViewer } from '../overlay/PhotoViewer';
+import { Photo } from '../ui/Photo';
+import { Touchable } from '../ui/Touchable';
+
+export function PhotoAttachment({
+  messageId,
+  thumbnail,
+}: {
+  messageId: string;
+  thumbnail: string;
+}): ReactNode {
+  const { t } = useTranslation();
+  const [isViewerOpen, setIsViewerOpen] = useState(false);
+  const path = `conversations/${useChat().conversationId}/photos/${messageId}`;
+  return (
+    <>
+      <Touchable aria-label={t('common.openPhoto')} onPress={() => setIsViewerOpen(true)}>
+        <Photo base64={thumbnail} style={styles.thumbnail} />
+      </Touchable>
+      {isViewerOpen && (
+        <PhotoViewer path={path} thumbnail={thumbnail} onClose={() => setIsViewerOpen(false)} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ thumbnail: { width: 200, height: 160, borderRadius: RADIUS.control } });

@@ -1,0 +1,55 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { type RouteAccess, RouteGuard } from './RouteGuard';
+import { TabBar } from './TabBar';
+import type { TabParamList } from './types';
+import { createLazyComponent } from '../components/layout/lazyComponent';
+import { useOptionalCountryCode } from '../hooks/useSession';
+import { HomeScreen } from '../screens/home/HomeScreen';
+import { WelcomeScreen } from '../screens/onboarding/WelcomeScreen';
+
+const Tabs = createBottomTabNavigator<TabParamList>();
+
+const CommunityScreen = createLazyComponent(
+  async () => (await import('../screens/community/CommunityScreen')).CommunityScreen,
+);
+const JourneyScreen = createLazyComponent(
+  async () => (await import('../screens/journey/JourneyScreen')).JourneyScreen,
+);
+const InboxScreen = createLazyComponent(
+  async () => (await import('../screens/messaging/InboxScreen')).InboxScreen,
+);
+const ProfileScreen = createLazyComponent(
+  async () => (await import('../screens/profile/ProfileScreen')).ProfileScreen,
+);
+
+const TAB_ACCESS: Partial<Record<keyof TabParamList, RouteAccess>> = {
+  Community: { memberOffer: 'community' },
+  Inbox: { memberOffer: 'inbox' },
+};
+
+/** The root screen: Welcome until a country is chosen, then the tabs. */
+export function MainTabs(): ReactNode {
+  const { t } = useTranslation();
+  if (useOptionalCountryCode() === null) return <WelcomeScreen />;
+  return (
+    <Tabs.Navigator
+      backBehavior="history"
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} />}
+      screenLayout={({ route, children }) => (
+        <RouteGuard {...TAB_ACCESS[route.name]} tabTitle={t(`tabs.${route.name}`)}>
+          {children}
+        </RouteGuard>
+      )}
+    >
+      <Tabs.Screen name="Home" component={HomeScreen} />
+      <Tabs.Screen name="Community" component={CommunityScreen} />
+      <Tabs.Screen name="Journey" component={JourneyScreen} />
+      <Tabs.Screen name="Inbox" component={InboxScreen} />
+      <Tabs.Screen name="Profile" component={ProfileScreen} />
+    </Tabs.Navigator>
+  );
+}
