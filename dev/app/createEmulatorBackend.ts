@@ -1,0 +1,15 @@
+import { connectAuthEmulator } from 'firebase/auth';
+import { connectFirestoreEmulator } from 'firebase/firestore';
+import { connectFunctionsEmulator } from 'firebase/functions';
+
+import type { Backend } from '../../src/services/firebase/backend';
+import { createBackend } from '../../src/services/firebase/createBackend';
+import { EMULATORS, getEmulatorAddress, PROJECT_ID } from '../emulatorConfig';
+
+export function createEmulatorBackend(firestorePort: number = EMULATORS.firestore.port): Backend {
+  const backend = createBackend({ apiKey: 'emulator', projectId: PROJECT_ID }, 'operator@example.org');
+  connectAuthEmulator(backend.auth, `http://${getEmulatorAddress('auth')}`, { disableWarnings: true });
+  connectFirestoreEmulator(backend.firestore, EMULATORS.firestore.host, firestorePort);
+  connectFunctionsEmulator(backend.functions, EMULATORS.functions.host, EMULATORS.functions.port);
+  return backend;
+}
