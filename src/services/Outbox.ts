@@ -20,16 +20,19 @@ export interface OutboxListener {
 export class Outbox {
   private readonly keyPrefix: string;
   private readonly listener: OutboxListener;
+  private readonly timers = new Set<ReturnType<typeof setTimeout>>();
   private entries: OutboxEntry[] = [];
   private nextSequence = 0;
   private lastStorageOperation: Promise<unknown>;
+  private isLoaded = false;
   private isSending = false;
   private isClosed = false;
 
   constructor(memberId: string, listener: OutboxListener) {
     this.keyPrefix = `outbox/${memberId}/`;
     this.listener = listener;
-    this.lastStorageOperation = this.loadEntries();
+    // After a failed read, storeEntry reads again and reports the error to its caller.
+    this.lastStorageOperation = this.loadEntries().catch(() => undefined);
   }
 
   /** Resolves once the entry is stored on the device, not once it is sent. */
@@ -54,6 +57,7 @@ export class Outbox {
   /** Stops sending. The stored entries stay for the next instance. */
   close(): void {
     this.isClosed = true;
+    this.timers.forEach((timer) => clearTimeout(timer));
   }
 
   async closeAndErase(): Promise<void> {
@@ -67,10 +71,13 @@ export class Outbox {
     const entries = texts.flatMap((text) => outboxEntrySchema.safeParse(parseStoredJson(text)).data ?? []);
     this.setEntries(entries);
     this.nextSequence = (this.entries.at(-1)?.sequence ?? 0) + 1;
+    this.isLoaded = true;
     void this.sendPendingEntries();
   }
 
   private async storeEntry(kind: OutboxEntry['kind'], writes: DocumentWrite[]): Promise<void> {
+    // Without the stored sequence numbers, a new entry could overwrite an unsent one.
+    if (!this.isLoaded) await this.loadEntries();
     const entry: OutboxEntry = {
       sequence: this.nextSequence,
       queuedAt: Date.now(),
@@ -102,7 +109,7 @@ export class Outbox {
         await this.sendEntry(entry);
     } catch {
       // The entry is still pending and still first, so a retry keeps the order.
-      setTimeout(() => void this.sendPendingEntries(), RETRY_DELAY_MS);
+      this.startTimer(() => void this.sendPendingEntries(), RETRY_DELAY_MS);
     } finally {
       this.isSending = false;
     }
@@ -117,13 +124,22 @@ export class Outbox {
     if (!failure) {
       await removeKeys([this.keyPrefix + entry.sequence]);
       this.replaceEntry({ ...entry, status: 'sent' });
-      setTimeout(() => this.dropEntry(entry.sequence), SENT_RETENTION_MS);
+      this.startTimer(() => this.dropEntry(entry.sequence), SENT_RETENTION_MS);
     } else if (entry.kind === 'message') {
       await this.saveEntry({ ...entry, status: 'failed' });
     } else {
       await this.discardEntry(entry.sequence);
       this.listener.onChangeRefused(failure);
     }
+  }
+
+  private startTimer(callback: () => void, delayMs: number): void {
+    if (this.isClosed) return;
+    const timer = setTimeout(() => {
+      this.timers.delete(timer);
+      callback();
+    }, delayMs);
+    this.timers.add(timer);
   }
 
   private async saveEntry(entry: OutboxEntry): Promise<void> {
