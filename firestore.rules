@@ -25,6 +25,11 @@ service cloud.firestore {
       return canReadAs(memberId) && getAccount().status == 'active';
     }
 
+    // The SDK repeats a delete whose answer was lost. The repeat changes nothing, and must not look like a failure.
+    function isRepeatedDelete() {
+      return resource == null && canWriteAs(request.auth.uid);
+    }
+
     // Field checks.
 
     function hasFields(fields) {
@@ -35,12 +40,14 @@ service cloud.firestore {
       return request.resource.data.diff(resource.data).affectedKeys().hasOnly(fields);
     }
 
+    // The zod schemas count code points, while size() counts an emoji as two. A regex `.` matches one code point.
     function isString(value, maxLength) {
-      return value is string && value.size() <= maxLength;
+      return value is string && (value.size() <= maxLength || value.replace('.', '_').size() <= maxLength);
     }
 
+    // The class is what JavaScript's trim() removes. The rules' own trim() knows only ASCII white space.
     function isText(value, maxLength) {
-      return isString(value, maxLength) && value.trim().size() > 0;
+      return isString(value, maxLength) && !value.matches('[\\s\\v\\p{Z}\\x{FEFF}]*');
     }
 
     function isId(value) {
@@ -55,8 +62,10 @@ service cloud.firestore {
       return value.matches('[A-Z]{2}');
     }
 
+    // The second condition refuses a day that its month does not have.
     function isDate(value) {
-      return value.matches('[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])');
+      return value.matches('[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])')
+        && timestamp.date(int(value[0:4]), int(value[5:7]), int(value[8:10])).day() == int(value[8:10]);
     }
 
     function isOptionalDate(value) {
@@ -236,7 +245,7 @@ service cloud.firestore {
         && hasFields(['countryCode', 'authorId', 'topic', 'title', 'body', 'votes', 'status', 'createdAt'])
         && request.resource.data.votes == 0;
       allow update: if isPostEdit(['topic', 'title', 'body']) && isValidTip(request.resource.data);
-      allow delete: if isOwnVisiblePost();
+      allow delete: if isRepeatedDelete() || isOwnVisiblePost();
     }
 
     match /threads/{id} {
@@ -251,7 +260,7 @@ service cloud.firestore {
         && request.resource.data.replyCount == 0
         && request.resource.data.lastActivityAt == request.time;
       allow update: if isPostEdit(['title', 'body']) && isValidThread(request.resource.data);
-      allow delete: if isOwnVisiblePost();
+      allow delete: if isRepeatedDelete() || isOwnVisiblePost();
     }
 
     match /replies/{id} {
@@ -261,7 +270,7 @@ service cloud.firestore {
         && isId(request.resource.data.threadId)
         && get(/databases/$(database)/documents/threads/$(request.resource.data.threadId)).data.status == 'visible';
       allow update: if isPostEdit(['body']) && isText(request.resource.data.body, 5000);
-      allow delete: if isOwnVisiblePost();
+      allow delete: if isRepeatedDelete() || isOwnVisiblePost();
     }
 
     // Listings.
@@ -348,7 +357,8 @@ service cloud.firestore {
       allow read: if canReadAs(resource.data.guestId) || canReadAs(resource.data.ownerId);
     }
 
-    // Messaging. The server creates a conversation for a tie, and sets isOpen while one lasts.
+    // Messaging. The server creates a conversation for a tie, and sets isOpen while one lasts. Members read their
+    // inbox entry and not the conversation, whose `unread` would tell a stranger that their request was opened.
 
     match /conversations/{conversationId} {
       function getConversation() {
@@ -369,8 +379,6 @@ service cloud.firestore {
         return canWriteAs(senderId) && senderId in memberIds && getConversation().isOpen
           && !hasBlocked(memberIds[0], memberIds[1]) && !hasBlocked(memberIds[1], memberIds[0]);
       }
-
-      allow get: if isParticipant();
 
       match /messages/{messageId} {
         function isValidMessage(data) {
@@ -405,22 +413,30 @@ service cloud.firestore {
           && hasFields(['senderId', 'image']) && isPhoto(request.resource.data.image)
           && isOwnPhotoMessage(
             getAfter(/databases/$(database)/documents/conversations/$(conversationId)/messages/$(messageId)).data);
-        allow delete: if canWriteAs(resource.data.senderId);
+        allow delete: if (isRepeatedDelete() && isParticipant()) || canWriteAs(resource.data.senderId);
       }
 
       match /states/{memberId} {
+        // The bounds also refuse NaN and infinity, which would make the recount fail for both members.
+        function isPastMillis(value) {
+          return value is number && value >= 0 && value <= request.time.toMillis();
+        }
+
+        function isAfter(marker, previous) {
+          return marker.sentAt > previous.sentAt || (marker.sentAt == previous.sentAt && marker.id > previous.id);
+        }
+
         // A marker never moves back, so a second device cannot make read messages unread.
         function isValidMarker(marker) {
           let previous = resource == null ? null : resource.data.get('readThrough', null);
           return marker == previous || (marker.keys().hasOnly(['id', 'sentAt']) && isId(marker.id)
-            && marker.sentAt is number && marker.sentAt <= request.time.toMillis()
-            && (previous == null || marker.sentAt >= previous.sentAt));
+            && isPastMillis(marker.sentAt) && (previous == null || isAfter(marker, previous)));
         }
 
         function isValidState(data) {
           return data.keys().hasOnly(['readThrough', 'archivedThrough', 'isMuted', 'isAccepted'])
             && isValidMarker(data.get('readThrough', null))
-            && (data.get('archivedThrough', null) == null || data.archivedThrough is number)
+            && (data.get('archivedThrough', null) == null || isPastMillis(data.archivedThrough))
             && data.get('isMuted', false) is bool && data.get('isAccepted', false) is bool;
         }
 

@@ -37,8 +37,9 @@ export async function commitWrites(writes: DocumentWrite[]): Promise<WriteResult
     if (!create || toErrorInfo(error).code !== 'not-allowed') throw error;
     const stored = await fetchVisibleDocument(create.path, z.looseObject({}));
     if (!stored) throw error;
+    // Compared as JSON, because a value can be an array.
     const hasSameValues = Object.entries(create.data ?? {}).every(
-      ([field, value]) => stored[field] === value,
+      ([field, value]) => JSON.stringify(stored[field]) === JSON.stringify(value),
     );
     return hasSameValues ? 'written' : 'superseded';
   }
