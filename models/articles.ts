@@ -53,7 +53,7 @@ export function isReviewOverdue(lastReviewedAt: CalendarDate, today: CalendarDat
 export function getGuideVersion({ title, summary, appliesTo, body }: Guide): string {
   let hash = 0;
   for (const character of [title, summary, appliesTo, body].join('\n')) {
-    hash = (Math.imul(hash, 31) + character.charCodeAt(0)) >>> 0;
+    hash = (Math.imul(hash, 31) + (character.codePointAt(0) ?? 0)) >>> 0;
   }
   return hash.toString(36);
 }

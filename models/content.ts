@@ -41,14 +41,14 @@ const optionalLinesSchema = z.array(lineSchema).default([]);
 const appliesToSchema = createTextSchema(160).nullable().default(null);
 const markdownSchema = createTextSchema(20_000);
 
-const sourceSchema = z.object({
+export const sourceSchema = z.object({
   title: lineSchema,
   url: z.url({ protocol: /^https$/ }),
   publisher: lineSchema,
 });
 export type Source = z.infer<typeof sourceSchema>;
 
-const emergencyNumberSchema = z.object({
+export const emergencyNumberSchema = z.object({
   number: z.string().regex(/^\+?\d[\d -]*\d$/),
   label: lineSchema,
   kind: z.enum(['emergency', 'help']),
@@ -124,7 +124,7 @@ export const glossaryTermSchema = z.object({
 });
 export type GlossaryTerm = z.infer<typeof glossaryTermSchema>;
 
-const dueRuleSchema = z
+export const dueRuleSchema = z
   .object({
     anchor: z.enum(ANCHORS),
     amount: z.int().min(-730).max(730),

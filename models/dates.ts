@@ -1,4 +1,3 @@
-import { TZDate } from '@date-fns/tz';
 import { add } from 'date-fns/add';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
@@ -13,7 +12,7 @@ export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
-/** Reads the day in the time zone of `date`, which is the device's unless it is a TZDate. */
+/** Reads the day in the device's time zone. */
 export function toCalendarDate(date: Date | number): CalendarDate {
   return formatISO(date, { representation: 'date' });
 }
@@ -23,8 +22,12 @@ export function toLocalDate(date: CalendarDate): Date {
   return parseISO(date);
 }
 
+/** Asks `Intl` for numeric fields only. @date-fns/tz would need `Intl` polyfills and zone data on Hermes. */
 export function getToday(timeZone?: string, now: number = Date.now()): CalendarDate {
-  return toCalendarDate(timeZone ? new TZDate(now, timeZone) : now);
+  if (!timeZone) return toCalendarDate(now);
+  const options = { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' } as const;
+  const [month, day, year] = new Intl.DateTimeFormat('en-US', options).format(now).split('/');
+  return `${year}-${month}-${day}`;
 }
 
 export function addToDate(

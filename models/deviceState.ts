@@ -25,7 +25,7 @@ export const DEFAULT_PREFERENCES: Preferences = preferencesSchema.parse({});
 export const deviceStateSchema = z.object({
   preferences: preferencesSchema.catch(DEFAULT_PREFERENCES),
   /** Unsent text by conversation id. */
-  drafts: z.record(z.string(), z.string()).catch({}),
+  drafts: z.record(z.string(), z.string().catch('')).catch({}),
   translationHistory: z
     .array(translationEntrySchema.nullable().catch(null))
     .transform((entries) => entries.filter((entry) => entry !== null))

@@ -22,6 +22,7 @@ function toSpans(tokens: Token[], style: Omit<Span, 'text'> = {}): Span[] {
     if (token.type === 'link' && token.href.startsWith('https://')) {
       return toSpans(token.tokens, { ...style, url: token.href });
     }
+    if (token.type === 'checkbox') return [];
     if (token.type === 'br') return [{ text: '\n' }];
     if ('tokens' in token && token.tokens) return toSpans(token.tokens, style);
     return [{ ...style, text: ('text' in token ? token.text : token.raw).replace(/\s*\n\s*/g, ' ') }];
@@ -34,6 +35,7 @@ function toBlocks(tokens: Token[]): Block[] {
       case 'space':
       case 'hr':
       case 'def':
+      case 'checkbox':
         return [];
       case 'heading':
         return [{ kind: 'heading', number: null, spans: toSpans(token.tokens) }];

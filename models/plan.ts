@@ -100,6 +100,7 @@ export function buildPlan(steps: JourneyStep[], move: Move, items: JourneyItem[]
     // A tick outlives its template: when editors remove the step, it shows as an own item.
     ownItems: items
       .filter((item) => item.templateId === null || (item.done && !templateIds.has(item.templateId)))
+      .filter((item) => !item.isDismissed)
       .sort((a, b) => a.createdAt - b.createdAt)
       .map(toOwnItem),
     dismissedItems: relevantSteps.filter((step) => dismissedIds.has(step.id)).map(toStepItem),

@@ -11,16 +11,17 @@ function getDigitValue(digit: string): number {
   return (codePoint - runStart) % 10;
 }
 
-/** Converts digits and full-width signs to ASCII, and drops the invisible marks that pasting adds. */
+/** Converts digits, dashes and full-width signs to ASCII, and drops the invisible marks that pasting adds. */
 export function normalizeTypedInput(input: string): string {
   return input
     .normalize('NFKC')
     .replace(/\p{Cf}/gu, '')
+    .replace(/[\u2010-\u2015\u2212]/g, '-')
     .replace(/\p{Nd}/gu, (digit) => String(getDigitValue(digit)))
     .trim();
 }
 
-// Letters that Unicode decomposition leaves alone, mapped to what people type for them.
+// Characters that Unicode decomposition leaves alone, mapped to what people type for them.
 const LETTER_REPLACEMENTS: Record<string, string> = {
   ß: 'ss',
   æ: 'ae',
@@ -29,6 +30,9 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
   ı: 'i',
   ł: 'l',
   đ: 'd',
+  ς: 'σ',
+  '’': "'",
+  ʼ: "'",
   ة: 'ه',
   ى: 'ي',
   ی: 'ي',
@@ -40,8 +44,8 @@ const REPLACED_LETTERS = new RegExp(`[${Object.keys(LETTER_REPLACEMENTS).join(''
 /** Removes the differences that a search should ignore: case, accents and letter variants. */
 export function foldText(text: string): string {
   return text
-    .toLowerCase()
     .normalize('NFKD')
+    .toLowerCase()
     .replace(/[\p{M}\p{Cf}]/gu, '')
     .replace(REPLACED_LETTERS, (letter) => LETTER_REPLACEMENTS[letter] ?? letter);
 }

@@ -33,7 +33,7 @@ interface QueuedWrite {
 export function listQueuedWrites(entries: OutboxEntry[], collectionPath: string): QueuedWrite[] {
   return entries.flatMap((entry) =>
     entry.writes
-      .filter(({ path }) => path.startsWith(`${collectionPath}/`))
+      .filter(({ path }) => path.slice(0, path.lastIndexOf('/')) === collectionPath)
       .map(({ path, operation, data, timestampFields = [] }) => {
         const id = path.slice(collectionPath.length + 1);
         const timestamps = Object.fromEntries(timestampFields.map((field) => [field, entry.queuedAt]));
@@ -55,9 +55,9 @@ export function applyQueuedWrites<T extends { id: string }>(
   const documentsById = new Map(documents.map((document) => [document.id, document]));
   for (const { id, operation, fields } of queuedWrites) {
     const base = operation === 'merge' ? documentsById.get(id) : undefined;
-    const document = operation === 'delete' ? undefined : schema.safeParse({ ...base, ...fields }).data;
-    if (document) documentsById.set(id, document);
-    else documentsById.delete(id);
+    const document = schema.safeParse({ ...base, ...fields }).data;
+    if (operation === 'delete') documentsById.delete(id);
+    else if (document) documentsById.set(id, document);
   }
   return [...documentsById.values()];
 }
