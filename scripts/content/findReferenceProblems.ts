@@ -29,17 +29,26 @@ function findStepProblems(step: JourneyStep, stepsById: Map<string, JourneyStep>
 
 export function findReferenceProblems(pack: CountryPack): string[] {
   const { code } = pack.country;
-  const guideIds = new Set(pack.guides.map(({ id }) => id));
+  const guidesById = new Map(pack.guides.map((guide) => [guide.id, guide]));
+  const publishedGuides = pack.guides.filter((guide) => guide.published);
   const stepsById = new Map(pack.journeySteps.map((step) => [step.id, step]));
   const getSlug = (id: string): string => id.slice(code.length + 1);
   const problems: string[] = [];
 
   function checkGuideId(location: string, guideId: string | null): void {
-    if (guideId !== null && !guideIds.has(guideId)) problems.push(`${location}: Unknown guide ${guideId}`);
+    if (guideId === null) return;
+    const guide = guidesById.get(guideId);
+    if (!guide) problems.push(`${location}: Unknown guide ${guideId}`);
+    else if (!guide.published) problems.push(`${location}: Guide ${guideId} is not published`);
   }
 
-  for (const guide of pack.guides) {
-    guide.related.forEach((id) => checkGuideId(`guides/${getSlug(guide.id)}.md: related`, id));
+  for (const guide of publishedGuides) {
+    const file = `guides/${getSlug(guide.id)}.md`;
+    guide.related.forEach((id) => checkGuideId(`${file}: related`, id));
+    const firstGuide = publishedGuides.find((other) => other.startHereFor === guide.startHereFor);
+    if (guide.startHereFor && firstGuide !== guide) {
+      problems.push(`${file}: startHereFor: ${firstGuide?.id} is already the guide for ${guide.startHereFor}`);
+    }
   }
   for (const term of pack.glossaryTerms) {
     checkGuideId(`glossary.yaml: ${term.term}.guide`, term.guide);

@@ -14,6 +14,7 @@ import type { CountryPack, ScamArticle } from '../../models/content';
 import { countryCodeSchema } from '../../models/primitives';
 
 const GLOBAL_SCOPE = 'global';
+const COUNTRY_ENTRY_NAMES = ['country.yaml', 'glossary.yaml', 'journey.yaml', 'guides', 'benefits', 'scams'];
 
 export interface Content {
   /** Each pack holds only its own country's scam articles. */
@@ -26,6 +27,7 @@ function readPack(reader: ContentReader, countryCode: string): CountryPack[] {
     reader.problems.push(`${countryCode}: directory name: Expected an ISO 3166-1 alpha-2 code or "global"`);
     return [];
   }
+  reader.checkEntryNames(countryCode, COUNTRY_ENTRY_NAMES);
   const toId = (slug: string): string => `${countryCode}-${slug}`;
   const country = reader.readYaml(`${countryCode}/country.yaml`, countryFileSchema);
   const guides = reader.readArticles(countryCode, 'guides', guideFileSchema);
@@ -60,6 +62,12 @@ function readPack(reader: ContentReader, countryCode: string): CountryPack[] {
   ];
 }
 
+function readGlobalScamArticles(reader: ContentReader): ScamArticle[] {
+  reader.checkEntryNames(GLOBAL_SCOPE, ['scams']);
+  const articles = reader.readArticles(GLOBAL_SCOPE, 'scams', scamFileSchema);
+  return articles.map((article) => ({ ...article, countryCode: null }));
+}
+
 /**
  * Loads the directories named in `scopes` (country codes or "global"), or all of them when it is empty.
  * Throws one error that lists each invalid file with its field.
@@ -70,13 +78,11 @@ export function loadContent(rootDirectory: string, scopes: string[] = []): Conte
   if (selectedScopes.length === 0) throw new Error(`No content found in ${rootDirectory}`);
 
   const packs = selectedScopes.filter((scope) => scope !== GLOBAL_SCOPE).flatMap((code) => readPack(reader, code));
-  const globalArticles = selectedScopes.includes(GLOBAL_SCOPE)
-    ? reader.readArticles(GLOBAL_SCOPE, 'scams', scamFileSchema)
-    : [];
+  const globalScamArticles = selectedScopes.includes(GLOBAL_SCOPE) ? readGlobalScamArticles(reader) : [];
 
   // An invalid guide would also be reported at every reference to it, so references are checked last.
   const problems = reader.problems.length > 0 ? reader.problems : packs.flatMap(findReferenceProblems);
   if (problems.length > 0) throw new Error(`Invalid content in ${rootDirectory}:\n${problems.join('\n')}`);
 
-  return { packs, globalScamArticles: globalArticles.map((article) => ({ ...article, countryCode: null })) };
+  return { packs, globalScamArticles };
 }
