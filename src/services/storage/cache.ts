@@ -6,6 +6,7 @@ import { countBytes, listKeys, parseStoredJson, readTexts, removeKeys, writeText
 const MAX_CACHE_BYTES = 3_800_000;
 const MAX_CHUNK_LENGTH = 500_000;
 const INDEX_KEY = 'cacheIndex';
+const CHUNK_KEY_PREFIX = 'cache/';
 
 /** In eviction order: lists that were browsed, then the member's own data, then country packs. */
 const RETENTIONS = ['browsed', 'personal', 'content'] as const;
@@ -27,7 +28,7 @@ function runWithIndex<T>(operation: (index: IndexEntry[]) => Promise<T>): Promis
     const [text] = await readTexts([INDEX_KEY]);
     const index = z.array(indexEntrySchema).safeParse(parseStoredJson(text)).data;
     // Without an index the chunks could never be evicted.
-    if (!index) await removeKeys(await listKeys('cache/'));
+    if (!index) await removeKeys(await listKeys(CHUNK_KEY_PREFIX));
     return operation(index ?? []);
   });
   lastOperation = result.catch(() => undefined);
@@ -35,7 +36,7 @@ function runWithIndex<T>(operation: (index: IndexEntry[]) => Promise<T>): Promis
 }
 
 function getChunkKey(key: string, chunkIndex: number): string {
-  return `cache/${key}#${chunkIndex}`;
+  return `${CHUNK_KEY_PREFIX}${key}#${chunkIndex}`;
 }
 
 function listChunkKeys({ key, chunkCount }: IndexEntry): string[] {
@@ -60,6 +61,28 @@ function selectEvictions(index: IndexEntry[]): IndexEntry[] {
     byteCount -= entry.byteCount;
   }
   return evictions;
+}
+
+/** `multiSet` is not atomic on every platform, so the index names an entry only once its chunks are stored. */
+async function writeEntry(entry: IndexEntry, chunks: string[], otherEntries: IndexEntry[]): Promise<void> {
+  try {
+    await writeTexts(chunks.map((chunk, chunkIndex) => [getChunkKey(entry.key, chunkIndex), chunk]));
+  } catch (error) {
+    // A new first chunk followed by an old second one could still parse.
+    if (chunks.length > 1) await removeKeys(listChunkKeys(entry));
+    throw error;
+  }
+  await writeTexts([[INDEX_KEY, JSON.stringify([...otherEntries, entry])]]);
+}
+
+/** Also removes the chunks that an interrupted write left out of the index. Returns the remaining entries. */
+async function removeEntries(index: IndexEntry[], retentions: readonly Retention[]): Promise<IndexEntry[]> {
+  const remainingEntries = index.filter(({ retention }) => !retentions.includes(retention));
+  const remainingKeys = new Set(remainingEntries.flatMap(listChunkKeys));
+  await removeKeys((await listKeys(CHUNK_KEY_PREFIX)).filter((key) => !remainingKeys.has(key)));
+  if (remainingEntries.length < index.length)
+    await writeTexts([[INDEX_KEY, JSON.stringify(remainingEntries)]]);
+  return remainingEntries;
 }
 
 function warnOfCacheFailure(error: unknown): undefined {
@@ -88,10 +111,17 @@ export function writeCache(key: string, value: unknown, retention: Retention): P
     if (evictions.includes(entry)) return;
 
     await removeKeys(evictions.flatMap(listChunkKeys));
-    await writeTexts([
-      ...chunks.map((chunk, chunkIndex): [string, string] => [getChunkKey(key, chunkIndex), chunk]),
-      [INDEX_KEY, JSON.stringify(candidates.filter((candidate) => !evictions.includes(candidate)))],
-    ]);
+    const otherEntries = candidates.filter((other) => other !== entry && !evictions.includes(other));
+    await writeEntry(entry, chunks, otherEntries).catch(async (error: unknown) => {
+      // The device can fill up before the cache does. Browsed lists then give way to more valuable data.
+      if (retention === 'browsed') throw error;
+      const remainingEntries = await removeEntries(index, ['browsed']);
+      await writeEntry(
+        entry,
+        chunks,
+        otherEntries.filter((other) => remainingEntries.includes(other)),
+      );
+    });
     const previous = index.find((other) => other.key === key);
     if (previous) await removeKeys(listChunkKeys(previous).slice(chunks.length));
   }).catch(warnOfCacheFailure);
@@ -99,9 +129,6 @@ export function writeCache(key: string, value: unknown, retention: Retention): P
 
 export function clearCache(retentions: readonly Retention[] = RETENTIONS): Promise<void> {
   return runWithIndex(async (index) => {
-    await removeKeys(index.filter(({ retention }) => retentions.includes(retention)).flatMap(listChunkKeys));
-    await writeTexts([
-      [INDEX_KEY, JSON.stringify(index.filter(({ retention }) => !retentions.includes(retention)))],
-    ]);
+    await removeEntries(index, retentions);
   });
 }
