@@ -19,10 +19,10 @@ export async function addMentorChat(newcomerId: string, mentorId: string): Promi
       text: 'I did the SIN first, then the bank on the same day. Take your permit to both.',
     },
   ];
-  const path = `conversations/${getConversationId([newcomerId, mentorId])}/messages`;
+  const path = `conversations/${getConversationId([newcomerId, mentorId])}`;
   for (const [index, message] of messages.entries()) {
     const sentAt = new Date(Date.now() - (messages.length - index) * 7 * MINUTE_MS);
-    await getRef(`${path}/sample-${index}`).set({
+    await getRef(`${path}/messages/sample-${index}`).set({
       ...message,
       sentAt,
       replyToId: null,
@@ -30,6 +30,10 @@ export async function addMentorChat(newcomerId: string, mentorId: string): Promi
       thumbnail: null,
       deletedAt: null,
     });
+  }
+  // Both members have read everything but the last message.
+  for (const memberId of [newcomerId, mentorId]) {
+    await getRef(`${path}/states/${memberId}`).set({ readThrough: { id: 'sample-1', sentAt: Date.now() - 10 * MINUTE_MS } });
   }
   await addMentorRequest({
     fromId: newcomerId,

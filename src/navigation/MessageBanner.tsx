@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { navigationRef } from './navigationRef';
@@ -7,6 +7,7 @@ import type { InboxEntry } from '../../models/messaging';
 import { InboxSummary } from '../components/messaging/InboxSummary';
 import { Card } from '../components/ui/Card';
 import { useInboxAlerts } from '../hooks/useInboxAlerts';
+import { createThemedStyles } from '../theme/themedStyles';
 import { SHADOW, SPACING } from '../theme/tokens';
 
 const BANNER_DURATION_MS = 4000;
@@ -23,7 +24,8 @@ export function MessageBanner(): ReactNode {
 }
 
 function NewestAlert({ alerts }: { alerts: InboxEntry[] }): ReactNode {
-  const { top } = useSafeAreaInsets();
+  const styles = useStyles();
+const { top } = useSafeAreaInsets();
   const [entry, setEntry] = useState<InboxEntry | null>(null);
   const [newest] = alerts;
   // The first list is only the baseline: its messages were there before the app opened.
@@ -56,7 +58,7 @@ function NewestAlert({ alerts }: { alerts: InboxEntry[] }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((palette) => ({
   container: { position: 'absolute', start: SPACING.md, end: SPACING.md },
-  banner: { padding: SPACING.md, boxShadow: SHADOW.raised },
-});
+  banner: { padding: SPACING.md, borderWidth: 1, borderColor: palette.foreground.primary, backgroundColor: palette.tint.primary, boxShadow: SHADOW.raised },
+}));

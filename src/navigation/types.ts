@@ -34,7 +34,7 @@ export type RootParamList = {
   TipForm: { id?: string; topic?: Topic } | undefined;
   Thread: DocumentParams;
   ThreadForm: FormParams;
-  Mentors: { topic?: Topic } | undefined;
+  Mentors: { topic?: Topic; tab?: 'received' } | undefined;
   MentorRequestForm: DocumentParams;
   MentorOfferForm: undefined;
   Conversation: DocumentParams;

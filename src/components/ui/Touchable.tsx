@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { MIN_TOUCH_SIZE } from '../../theme/tokens';
+import { getActivationKeyProps } from './activationKeyProps';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
   style?: StyleProp<ViewStyle>;
@@ -13,6 +14,7 @@ export function Touchable({ style, ...props }: TouchableProps): ReactNode {
   return (
     <Pressable
       role="button"
+{...getActivationKeyProps(props)}
       {...props}
       style={({ pressed }) => [styles.target, style, (pressed || props.disabled) && styles.dimmed]}
     />

@@ -12,6 +12,7 @@ import { QueryContent } from '../../components/layout/ScrollContent';
 import { AppText, ContentText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { Card, SectionCard } from '../../components/ui/Card';
+import { Notice } from '../../components/ui/Notice';
 import { SectionHeading } from '../../components/ui/SectionHeading';
 import { Column, Row } from '../../components/ui/Stack';
 import { useSelectedPack } from '../../hooks/useCountryPack';

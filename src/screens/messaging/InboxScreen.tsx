@@ -12,6 +12,8 @@ import { SearchField } from '../../components/ui/SearchField';
 import { SegmentedTabs } from '../../components/ui/SegmentedTabs';
 import { useMemberId } from '../../hooks/useSession';
 import { useInboxQuery } from '../../store/inboxApi';
+import { useProfileQuery } from '../../store/memberApi';
+import { PendingMentorRequests } from '../../components/mentors/PendingMentorRequests';
 
 /** Search runs on the device, so it loads up to this many of the newest conversations. */
 const SEARCH_ENTRY_COUNT = 2000;
@@ -27,7 +29,8 @@ export function InboxScreen(): ReactNode {
   const [searchText, setSearchText] = useState('');
   const requestCount = useInboxQuery({ memberId, folder: 'requests', maxCount: INBOX_PAGE_SIZE }).currentData
     ?.items.length;
-  const folderOptions = INBOX_FOLDERS.map((value) => ({
+  const isMentor = useProfileQuery(memberId).currentData?.isMentor;
+const folderOptions = INBOX_FOLDERS.map((value) => ({
     value,
     label: t(`inbox.folders.${value}`) + (value === 'requests' && requestCount ? ` (${requestCount})` : ''),
   }));
@@ -39,6 +42,7 @@ export function InboxScreen(): ReactNode {
         <>
           <SearchField placeholder={t('inbox.search')} value={searchText} onChange={setSearchText} />
           <SegmentedTabs options={folderOptions} value={folder} onChange={setFolder} />
+{isMentor && <PendingMentorRequests />}
         </>
       }
     >

@@ -1,0 +1,67 @@
+import { test as base, type BrowserContext, type BrowserContextOptions, expect } from '@playwright/test';
+
+import { APP_ORIGIN } from '../../../dev/emulatorConfig';
+import { Device, isBackendUrl } from './Device';
+import { firestore, type Member } from './records';
+
+interface Fixtures {
+  /** Opens the app in an empty browser. */
+  openDevice(options?: BrowserContextOptions): Promise<Device>;
+  openAsGuest(countryName?: string, options?: BrowserContextOptions): Promise<Device>;
+  /** Signs in with an e-mailed code, then opens `path`. */
+  openAsMember(member: Member, path?: string, options?: BrowserContextOptions): Promise<Device>;
+}
+
+/** Every test fails on a console error, an uncaught error, or a request to a host that is not ours. */
+function recordProblems(context: BrowserContext, problems: string[]) {
+  context.on('weberror', (error) => problems.push(`Uncaught: ${error.error().stack}`));
+  context.on('console', (message) => {
+    // The browser itself logs each refused or failed backend request. The tests cause those on purpose.
+    const isBrowserNetworkLog = message.text().startsWith('Failed to load resource') && isBackendUrl(new URL(message.location().url));
+    if (message.type() === 'error' && !isBrowserNetworkLog) problems.push(`Console: ${message.text()} (${message.location().url})`);
+  });
+  context.on('request', (request) => {
+    const url = new URL(request.url());
+    if (url.origin !== APP_ORIGIN && url.protocol !== 'data:' && !isBackendUrl(url)) problems.push(`Request to ${url}`);
+  });
+}
+
+export const test = base.extend<Fixtures>({
+  async openDevice({ browser }, provide) {
+    // Every test calls from one address, which would reach the hourly limit on sign-in codes.
+    await firestore.recursiveDelete(firestore.collection('rateLimits'));
+    const contexts: BrowserContext[] = [];
+    const problems: string[] = [];
+    await provide(async (options) => {
+      const context = await browser.newContext(options);
+      contexts.push(context);
+      recordProblems(context, problems);
+      const page = await context.newPage();
+      await page.goto('/');
+      return new Device(page);
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(problems).toEqual([]);
+  },
+
+  async openAsGuest({ openDevice }, provide) {
+    await provide(async (countryName = 'Canada', options = undefined) => {
+      const device = await openDevice(options);
+      await device.continueAsGuest(countryName);
+      return device;
+    });
+  },
+
+  async openAsMember({ openDevice }, provide) {
+    await provide(async (member, path, options) => {
+      const device = await openDevice(options);
+      await device.tapButton('Sign in');
+      await device.verifyAddress(member.email);
+      await device.waitForHome();
+      if (path) await device.page.goto(path);
+      return device;
+    });
+  },
+});
+
+export { expect };
