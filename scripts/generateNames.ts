@@ -15,9 +15,11 @@ const LANGUAGE_CODES =
 
 function getNames(language: string, type: Intl.DisplayNamesType, codes: string[]): Record<string, string> {
   const displayNames = new Intl.DisplayNames(language, { type, fallback: 'none' });
+  // CLDR has no translation for some rare currencies.
+  const englishNames = new Intl.DisplayNames('en', { type, fallback: 'none' });
   const names = codes.map((code) => [
     code,
-    displayNames.of(code)?.replace(/^./, (letter) => letter.toUpperCase()),
+    (displayNames.of(code) ?? englishNames.of(code))?.replace(/^./, (letter) => letter.toUpperCase()),
   ]);
   return Object.fromEntries(names.filter(([, name]) => name));
 }

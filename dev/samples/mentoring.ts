@@ -33,7 +33,9 @@ export async function addMentorChat(newcomerId: string, mentorId: string): Promi
   }
   // Both members have read everything but the last message.
   for (const memberId of [newcomerId, mentorId]) {
-    await getRef(`${path}/states/${memberId}`).set({ readThrough: { id: 'sample-1', sentAt: Date.now() - 10 * MINUTE_MS } });
+    await getRef(`${path}/states/${memberId}`).set({
+      readThrough: { id: 'sample-1', sentAt: Date.now() - 10 * MINUTE_MS },
+    });
   }
   await addMentorRequest({
     fromId: newcomerId,

@@ -2,28 +2,20 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { deferScreen } from './deferScreen';
 import { type RouteAccess, RouteGuard } from './RouteGuard';
 import { TabBar } from './TabBar';
 import type { TabParamList } from './types';
-import { createLazyComponent } from '../components/layout/lazyComponent';
 import { useOptionalCountryCode } from '../hooks/useSession';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { WelcomeScreen } from '../screens/onboarding/WelcomeScreen';
 
 const Tabs = createBottomTabNavigator<TabParamList>();
 
-const CommunityScreen = createLazyComponent(
-  async () => (await import('../screens/community/CommunityScreen')).CommunityScreen,
-);
-const JourneyScreen = createLazyComponent(
-  async () => (await import('../screens/journey/JourneyScreen')).JourneyScreen,
-);
-const InboxScreen = createLazyComponent(
-  async () => (await import('../screens/messaging/InboxScreen')).InboxScreen,
-);
-const ProfileScreen = createLazyComponent(
-  async () => (await import('../screens/profile/ProfileScreen')).ProfileScreen,
-);
+const CommunityScreen = deferScreen('CommunityScreen');
+const JourneyScreen = deferScreen('JourneyScreen');
+const InboxScreen = deferScreen('InboxScreen');
+const ProfileScreen = deferScreen('ProfileScreen');
 
 const TAB_ACCESS: Partial<Record<keyof TabParamList, RouteAccess>> = {
   Community: { memberOffer: 'community' },

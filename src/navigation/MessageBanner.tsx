@@ -25,7 +25,7 @@ export function MessageBanner(): ReactNode {
 
 function NewestAlert({ alerts }: { alerts: InboxEntry[] }): ReactNode {
   const styles = useStyles();
-const { top } = useSafeAreaInsets();
+  const { top } = useSafeAreaInsets();
   const [entry, setEntry] = useState<InboxEntry | null>(null);
   const [newest] = alerts;
   // The first list is only the baseline: its messages were there before the app opened.
@@ -60,5 +60,11 @@ const { top } = useSafeAreaInsets();
 
 const useStyles = createThemedStyles((palette) => ({
   container: { position: 'absolute', start: SPACING.md, end: SPACING.md },
-  banner: { padding: SPACING.md, borderWidth: 1, borderColor: palette.foreground.primary, backgroundColor: palette.tint.primary, boxShadow: SHADOW.raised },
+  banner: {
+    padding: SPACING.md,
+    borderWidth: 1,
+    borderColor: palette.foreground.primary,
+    backgroundColor: palette.tint.primary,
+    boxShadow: SHADOW.raised,
+  },
 }));

@@ -2,7 +2,8 @@ import type { ComponentType } from 'react';
 
 import type { RouteAccess } from './RouteGuard';
 import type { RootParamList, ScreenProps } from './types';
-import { createLazyComponent } from '../components/layout/lazyComponent';
+import { CountryPickerScreen } from '../screens/onboarding/CountryPickerScreen';
+import { ConversationScreen, deferScreen } from './deferScreen';
 
 type RouteName = Exclude<keyof RootParamList, 'Main'>;
 
@@ -16,241 +17,101 @@ const WITH_COUNTRY: RouteAccess = {};
 const ANYONE: RouteAccess = { isCountryOptional: true };
 const MEMBERS: RouteAccess = { memberOffer: 'account' };
 
-function defineRoute<Props extends object>(
-  path: string,
-  access: RouteAccess,
-  load: () => Promise<ComponentType<Props>>,
-): Route<Props> {
-  return { path, access, component: createLazyComponent(load) };
-}
-
-/** Every screen above the tabs. Each is loaded when it is first opened. */
+/** Every screen above the tabs. */
 export const ROUTES: { [Name in RouteName]: Route<ScreenProps<Name>> } = {
-  CountryPicker: defineRoute(
-    'countries',
-    ANYONE,
-    async () => (await import('../screens/onboarding/CountryPickerScreen')).CountryPickerScreen,
-  ),
-  SignIn: defineRoute(
-    'sign-in',
-    ANYONE,
-    async () => (await import('../screens/account/SignInScreen')).SignInScreen,
-  ),
-  Guides: defineRoute(
-    'guides',
-    WITH_COUNTRY,
-    async () => (await import('../screens/guidance/GuidesScreen')).GuidesScreen,
-  ),
-  GuideDetail: defineRoute(
-    'guides/:countryCode/:id',
-    ANYONE,
-    async () => (await import('../screens/guidance/GuideDetailScreen')).GuideDetailScreen,
-  ),
-  Benefits: defineRoute(
-    'benefits',
-    WITH_COUNTRY,
-    async () => (await import('../screens/guidance/BenefitsScreen')).BenefitsScreen,
-  ),
-  BenefitDetail: defineRoute(
-    'benefits/:countryCode/:id',
-    ANYONE,
-    async () => (await import('../screens/guidance/BenefitDetailScreen')).BenefitDetailScreen,
-  ),
-  Safety: defineRoute(
-    'safety',
-    WITH_COUNTRY,
-    async () => (await import('../screens/guidance/SafetyScreen')).SafetyScreen,
-  ),
-  ScamDetail: defineRoute(
-    'safety/:countryCode/:id',
-    ANYONE,
-    async () => (await import('../screens/guidance/ScamDetailScreen')).ScamDetailScreen,
-  ),
-  Sources: defineRoute(
-    'sources',
-    WITH_COUNTRY,
-    async () => (await import('../screens/guidance/SourcesScreen')).SourcesScreen,
-  ),
-  Glossary: defineRoute(
-    'glossary',
-    WITH_COUNTRY,
-    async () => (await import('../screens/guidance/GlossaryScreen')).GlossaryScreen,
-  ),
-  MoveForm: defineRoute(
-    'move/:countryCode',
-    ANYONE,
-    async () => (await import('../screens/journey/MoveFormScreen')).MoveFormScreen,
-  ),
-  JourneyStep: defineRoute(
-    'steps/:countryCode/:id',
-    ANYONE,
-    async () => (await import('../screens/journey/JourneyStepScreen')).JourneyStepScreen,
-  ),
-  JourneyItemForm: defineRoute(
-    'journey-item/:id?',
-    MEMBERS,
-    async () => (await import('../screens/journey/JourneyItemFormScreen')).JourneyItemFormScreen,
-  ),
-  Tips: defineRoute(
-    'tips',
-    WITH_COUNTRY,
-    async () => (await import('../screens/community/TipsScreen')).TipsScreen,
-  ),
-  TipForm: defineRoute(
-    'tip-form/:id?',
-    { memberOffer: 'community' },
-    async () => (await import('../screens/community/TipFormScreen')).TipFormScreen,
-  ),
-  Thread: defineRoute(
-    'threads/:id',
-    { memberOffer: 'community' },
-    async () => (await import('../screens/community/ThreadScreen')).ThreadScreen,
-  ),
-  ThreadForm: defineRoute(
-    'thread-form/:id?',
-    { memberOffer: 'community' },
-    async () => (await import('../screens/community/ThreadFormScreen')).ThreadFormScreen,
-  ),
-  Mentors: defineRoute(
-    'mentors',
-    { memberOffer: 'mentors' },
-    async () => (await import('../screens/mentors/MentorsScreen')).MentorsScreen,
-  ),
-  MentorRequestForm: defineRoute(
-    'mentors/:id/request',
-    { memberOffer: 'mentors' },
-    async () => (await import('../screens/mentors/MentorRequestFormScreen')).MentorRequestFormScreen,
-  ),
-  MentorOfferForm: defineRoute(
-    'mentoring',
-    { memberOffer: 'mentors' },
-    async () => (await import('../screens/mentors/MentorOfferFormScreen')).MentorOfferFormScreen,
-  ),
-  Conversation: defineRoute(
-    'chats/:id',
-    { memberOffer: 'inbox' },
-    async () => (await import('../screens/messaging/ConversationScreen')).ConversationScreen,
-  ),
-  Jobs: defineRoute(
-    'jobs',
-    WITH_COUNTRY,
-    async () => (await import('../screens/jobs/JobsScreen')).JobsScreen,
-  ),
-  JobDetail: defineRoute(
-    'jobs/:id',
-    ANYONE,
-    async () => (await import('../screens/jobs/JobDetailScreen')).JobDetailScreen,
-  ),
-  JobForm: defineRoute(
-    'job-form/:id?',
-    MEMBERS,
-    async () => (await import('../screens/jobs/JobFormScreen')).JobFormScreen,
-  ),
-  ApplicationForm: defineRoute(
-    'jobs/:id/apply',
-    MEMBERS,
-    async () => (await import('../screens/jobs/ApplicationFormScreen')).ApplicationFormScreen,
-  ),
-  Applications: defineRoute(
-    'applications',
-    MEMBERS,
-    async () => (await import('../screens/jobs/ApplicationsScreen')).ApplicationsScreen,
-  ),
-  Stays: defineRoute(
-    'stays',
-    WITH_COUNTRY,
-    async () => (await import('../screens/stays/StaysScreen')).StaysScreen,
-  ),
-  StayDetail: defineRoute(
-    'stays/:id',
-    ANYONE,
-    async () => (await import('../screens/stays/StayDetailScreen')).StayDetailScreen,
-  ),
-  StayForm: defineRoute(
-    'stay-form/:id?',
-    MEMBERS,
-    async () => (await import('../screens/stays/StayFormScreen')).StayFormScreen,
-  ),
-  BookingForm: defineRoute(
-    'stays/:id/request',
-    MEMBERS,
-    async () => (await import('../screens/stays/BookingFormScreen')).BookingFormScreen,
-  ),
-  Bookings: defineRoute(
-    'bookings',
-    MEMBERS,
-    async () => (await import('../screens/stays/BookingsScreen')).BookingsScreen,
-  ),
-  MyListings: defineRoute(
-    'my-listings',
-    MEMBERS,
-    async () => (await import('../screens/profile/MyListingsScreen')).MyListingsScreen,
-  ),
-  Tools: defineRoute(
-    'tools',
-    WITH_COUNTRY,
-    async () => (await import('../screens/tools/ToolsScreen')).ToolsScreen,
-  ),
-  Translate: defineRoute(
-    'tools/translate',
-    WITH_COUNTRY,
-    async () => (await import('../screens/tools/TranslateScreen')).TranslateScreen,
-  ),
-  History: defineRoute(
-    'tools/history',
-    WITH_COUNTRY,
-    async () => (await import('../screens/tools/HistoryScreen')).HistoryScreen,
-  ),
-  HistoryEntry: defineRoute(
-    'tools/history/:id',
-    WITH_COUNTRY,
-    async () => (await import('../screens/tools/HistoryEntryScreen')).HistoryEntryScreen,
-  ),
-  Currency: defineRoute(
-    'tools/currency',
-    WITH_COUNTRY,
-    async () => (await import('../screens/tools/CurrencyScreen')).CurrencyScreen,
-  ),
-  Saved: defineRoute(
-    'saved',
-    MEMBERS,
-    async () => (await import('../screens/profile/SavedScreen')).SavedScreen,
-  ),
-  EditProfile: defineRoute(
-    'edit-profile',
-    MEMBERS,
-    async () => (await import('../screens/profile/EditProfileScreen')).EditProfileScreen,
-  ),
-  SignInMethods: defineRoute(
-    'sign-in-methods',
-    MEMBERS,
-    async () => (await import('../screens/account/SignInMethodsScreen')).SignInMethodsScreen,
-  ),
-  AddContact: defineRoute(
-    'sign-in-methods/:kind',
-    MEMBERS,
-    async () => (await import('../screens/account/AddContactScreen')).AddContactScreen,
-  ),
-  BlockedMembers: defineRoute(
-    'blocked',
-    MEMBERS,
-    async () => (await import('../screens/profile/BlockedMembersScreen')).BlockedMembersScreen,
-  ),
-  DeleteAccount: defineRoute(
-    'delete-account',
-    { ...MEMBERS, isCountryOptional: true },
-    async () => (await import('../screens/account/DeleteAccountScreen')).DeleteAccountScreen,
-  ),
-  About: defineRoute(
-    'about',
-    ANYONE,
-    async () => (await import('../screens/profile/AboutScreen')).AboutScreen,
-  ),
-  CommunityRules: defineRoute(
-    'rules',
-    ANYONE,
-    async () => (await import('../screens/profile/CommunityRulesScreen')).CommunityRulesScreen,
-  ),
+  CountryPicker: { path: 'countries', access: ANYONE, component: CountryPickerScreen },
+  SignIn: { path: 'sign-in', access: ANYONE, component: deferScreen('SignInScreen') },
+  Guides: { path: 'guides', access: WITH_COUNTRY, component: deferScreen('GuidesScreen') },
+  GuideDetail: {
+    path: 'guides/:countryCode/:id',
+    access: ANYONE,
+    component: deferScreen('GuideDetailScreen'),
+  },
+  Benefits: { path: 'benefits', access: WITH_COUNTRY, component: deferScreen('BenefitsScreen') },
+  BenefitDetail: {
+    path: 'benefits/:countryCode/:id',
+    access: ANYONE,
+    component: deferScreen('BenefitDetailScreen'),
+  },
+  Safety: { path: 'safety', access: WITH_COUNTRY, component: deferScreen('SafetyScreen') },
+  ScamDetail: { path: 'safety/:countryCode/:id', access: ANYONE, component: deferScreen('ScamDetailScreen') },
+  Sources: { path: 'sources', access: WITH_COUNTRY, component: deferScreen('SourcesScreen') },
+  Glossary: { path: 'glossary', access: WITH_COUNTRY, component: deferScreen('GlossaryScreen') },
+  MoveForm: { path: 'move/:countryCode', access: ANYONE, component: deferScreen('MoveFormScreen') },
+  JourneyStep: {
+    path: 'steps/:countryCode/:id',
+    access: ANYONE,
+    component: deferScreen('JourneyStepScreen'),
+  },
+  JourneyItemForm: {
+    path: 'journey-item/:id?',
+    access: MEMBERS,
+    component: deferScreen('JourneyItemFormScreen'),
+  },
+  Tips: { path: 'tips', access: WITH_COUNTRY, component: deferScreen('TipsScreen') },
+  TipForm: {
+    path: 'tip-form/:id?',
+    access: { memberOffer: 'community' },
+    component: deferScreen('TipFormScreen'),
+  },
+  Thread: {
+    path: 'threads/:id',
+    access: { memberOffer: 'community' },
+    component: deferScreen('ThreadScreen'),
+  },
+  ThreadForm: {
+    path: 'thread-form/:id?',
+    access: { memberOffer: 'community' },
+    component: deferScreen('ThreadFormScreen'),
+  },
+  Mentors: { path: 'mentors', access: { memberOffer: 'mentors' }, component: deferScreen('MentorsScreen') },
+  MentorRequestForm: {
+    path: 'mentors/:id/request',
+    access: { memberOffer: 'mentors' },
+    component: deferScreen('MentorRequestFormScreen'),
+  },
+  MentorOfferForm: {
+    path: 'mentoring',
+    access: { memberOffer: 'mentors' },
+    component: deferScreen('MentorOfferFormScreen'),
+  },
+  Conversation: { path: 'chats/:id', access: { memberOffer: 'inbox' }, component: ConversationScreen },
+  Jobs: { path: 'jobs', access: WITH_COUNTRY, component: deferScreen('JobsScreen') },
+  JobDetail: { path: 'jobs/:id', access: ANYONE, component: deferScreen('JobDetailScreen') },
+  JobForm: { path: 'job-form/:id?', access: MEMBERS, component: deferScreen('JobFormScreen') },
+  ApplicationForm: {
+    path: 'jobs/:id/apply',
+    access: MEMBERS,
+    component: deferScreen('ApplicationFormScreen'),
+  },
+  Applications: { path: 'applications', access: MEMBERS, component: deferScreen('ApplicationsScreen') },
+  Stays: { path: 'stays', access: WITH_COUNTRY, component: deferScreen('StaysScreen') },
+  StayDetail: { path: 'stays/:id', access: ANYONE, component: deferScreen('StayDetailScreen') },
+  StayForm: { path: 'stay-form/:id?', access: MEMBERS, component: deferScreen('StayFormScreen') },
+  BookingForm: { path: 'stays/:id/request', access: MEMBERS, component: deferScreen('BookingFormScreen') },
+  Bookings: { path: 'bookings', access: MEMBERS, component: deferScreen('BookingsScreen') },
+  MyListings: { path: 'my-listings', access: MEMBERS, component: deferScreen('MyListingsScreen') },
+  Tools: { path: 'tools', access: WITH_COUNTRY, component: deferScreen('ToolsScreen') },
+  Translate: { path: 'tools/translate', access: WITH_COUNTRY, component: deferScreen('TranslateScreen') },
+  History: { path: 'tools/history', access: WITH_COUNTRY, component: deferScreen('HistoryScreen') },
+  HistoryEntry: {
+    path: 'tools/history/:id',
+    access: WITH_COUNTRY,
+    component: deferScreen('HistoryEntryScreen'),
+  },
+  Currency: { path: 'tools/currency', access: WITH_COUNTRY, component: deferScreen('CurrencyScreen') },
+  Saved: { path: 'saved', access: MEMBERS, component: deferScreen('SavedScreen') },
+  EditProfile: { path: 'edit-profile', access: MEMBERS, component: deferScreen('EditProfileScreen') },
+  SignInMethods: { path: 'sign-in-methods', access: MEMBERS, component: deferScreen('SignInMethodsScreen') },
+  AddContact: { path: 'sign-in-methods/:kind', access: MEMBERS, component: deferScreen('AddContactScreen') },
+  BlockedMembers: { path: 'blocked', access: MEMBERS, component: deferScreen('BlockedMembersScreen') },
+  DeleteAccount: {
+    path: 'delete-account',
+    access: { ...MEMBERS, isCountryOptional: true },
+    component: deferScreen('DeleteAccountScreen'),
+  },
+  About: { path: 'about', access: ANYONE, component: deferScreen('AboutScreen') },
+  CommunityRules: { path: 'rules', access: ANYONE, component: deferScreen('CommunityRulesScreen') },
 };
 
 export const ROUTE_NAMES = Object.keys(ROUTES) as RouteName[];

@@ -17,7 +17,9 @@ async function activateByKeyboard(target: Locator, key = 'Enter') {
   throw new Error(`${target} was not reached within ${MAX_TAB_COUNT} presses of Tab`);
 }
 
-test('a guest picks a country, makes a plan, signs up and ticks a step by keyboard alone', async ({ openDevice }) => {
+test('a guest picks a country, makes a plan, signs up and ticks a step by keyboard alone', async ({
+  openDevice,
+}) => {
   const device = await openDevice();
   const { keyboard } = device.page;
   const email = createEmail();
@@ -47,9 +49,12 @@ test('a dialog takes the keyboard focus, and Escape closes it', async ({ openDev
 });
 
 for (const colorScheme of ['light', 'dark'] as const) {
-  test(`Welcome, a dialog, the calendar, search and a plan pass axe in ${colorScheme}`, async ({ openDevice }) => {
+  test(`Welcome, a dialog, the calendar, search and a plan pass axe in ${colorScheme}`, async ({
+    openDevice,
+  }) => {
     const device = await openDevice({ colorScheme, reducedMotion: 'reduce' });
-    const expectNoViolations = (state: string) => expect.poll(() => findAxeViolations(device.page), state).toEqual([]);
+    const expectNoViolations = (state: string) =>
+      expect.poll(() => findAxeViolations(device.page), state).toEqual([]);
     await expect(device.findRole('button', 'English')).toBeVisible();
     await expectNoViolations('Welcome');
     await device.tapButton('English');

@@ -21,7 +21,9 @@ async function addPhoneNumber(device: Device) {
   return phoneNumber;
 }
 
-test('acceptance 12: after deletion, signing in opens an empty profile and old threads show "Deleted member"', async ({ openAsMember }) => {
+test('acceptance 12: after deletion, signing in opens an empty profile and old threads show "Deleted member"', async ({
+  openAsMember,
+}) => {
   const member = await createMember();
   const thread = await createThread(member);
   const device = await openAsMember(member, '/guides/CA/CA-bank-account');
@@ -37,7 +39,9 @@ test('acceptance 12: after deletion, signing in opens an empty profile and old t
   await expect(device.findAll('thread-card', thread.title)).toContainText('Deleted member');
 });
 
-test('the other side of a deleted member keeps a read-only chat of their own messages', async ({ openAsMember }) => {
+test('the other side of a deleted member keeps a read-only chat of their own messages', async ({
+  openAsMember,
+}) => {
   const chat = await createChat();
   const leaver = await openAsMember(chat.newcomer, chat.path);
   const mentor = await openAsMember(chat.mentor, chat.path);
@@ -94,7 +98,13 @@ test('an added passkey signs in to the same account', async ({ openAsMember }) =
   const session = await device.page.context().newCDPSession(device.page);
   await session.send('WebAuthn.enable');
   await session.send('WebAuthn.addVirtualAuthenticator', {
-    options: { protocol: 'ctap2', transport: 'internal', hasResidentKey: true, hasUserVerification: true, isUserVerified: true },
+    options: {
+      protocol: 'ctap2',
+      transport: 'internal',
+      hasResidentKey: true,
+      hasUserVerification: true,
+      isUserVerified: true,
+    },
   });
   await device.tapButton('Add a passkey');
   await expect(device.findAll('sign-in-method', 'Passkey')).toBeVisible();
@@ -128,5 +138,8 @@ test("a new name and photo reach the other member's inbox", async ({ openAsMembe
   await device.tapButton('Edit profile');
   await device.fillFields({ Name: 'Renamed' });
   await device.tapButton('Save');
-  await expect(mentor.findAll('inbox-row', 'Renamed').locator('img')).toHaveAttribute('src', /^data:image\/jpeg/);
+  await expect(mentor.findAll('inbox-row', 'Renamed').locator('img')).toHaveAttribute(
+    'src',
+    /^data:image\/jpeg/,
+  );
 });

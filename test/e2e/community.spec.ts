@@ -1,5 +1,12 @@
 import { expect, test } from './support/fixtures';
-import { createMember, createMentor, createThread, createTip, firestore, makeUnique } from './support/records';
+import {
+  createMember,
+  createMentor,
+  createThread,
+  createTip,
+  firestore,
+  makeUnique,
+} from './support/records';
 
 test('a member adds, edits and deletes a tip', async ({ openAsMember }) => {
   const title = makeUnique('Tip');
@@ -21,7 +28,9 @@ test('a member adds, edits and deletes a tip', async ({ openAsMember }) => {
   await expect(card).toHaveCount(0);
 });
 
-test('a tip posted with the server unreachable keeps its text, and Retry makes one tip', async ({ openAsMember }) => {
+test('a tip posted with the server unreachable keeps its text, and Retry makes one tip', async ({
+  openAsMember,
+}) => {
   const title = makeUnique('Tip');
   const member = await openAsMember(await createMember(), '/tip-form');
   await member.restartWithoutBackend();
@@ -61,7 +70,9 @@ test('three reports hide a tip until an editor restores it', async ({ openAsMemb
   }
   await expect.poll(readStatus).toBe('hidden');
 
-  const [entry] = (await firestore.collection('moderationQueue').where('targetPath', '==', `tips/${tip.id}`).get()).docs;
+  const [entry] = (
+    await firestore.collection('moderationQueue').where('targetPath', '==', `tips/${tip.id}`).get()
+  ).docs;
   await entry.ref.update({ decision: 'restore' });
   await expect.poll(readStatus).toBe('visible');
   const guest = await openAsGuest();
@@ -107,7 +118,10 @@ test('a member who opts in as a mentor gets the badge', async ({ openAsMember })
 });
 
 test('"Ask a mentor" on a guide lists the mentors for its topic', async ({ openAsMember }) => {
-  const [bankingMentor, healthMentor] = [await createMentor(), await createMentor({ mentorExpertise: ['health'] })];
+  const [bankingMentor, healthMentor] = [
+    await createMentor(),
+    await createMentor({ mentorExpertise: ['health'] }),
+  ];
   await expect.poll(async () => (await firestore.doc(`mentors/${healthMentor.id}`).get()).exists).toBe(true);
   const member = await openAsMember(await createMember(), '/guides/CA/CA-bank-account');
   await member.tapButton(/^Ask a mentor/);

@@ -5,7 +5,10 @@ import { createChat, createMessages } from './support/records';
 const test = base.extend<{ pair: { sender: Device; recipient: Device } }>({
   async pair({ openAsMember }, provide) {
     const chat = await createChat();
-    await provide({ sender: await openAsMember(chat.newcomer, chat.path), recipient: await openAsMember(chat.mentor, chat.path) });
+    await provide({
+      sender: await openAsMember(chat.newcomer, chat.path),
+      recipient: await openAsMember(chat.mentor, chat.path),
+    });
   },
 });
 
@@ -22,7 +25,9 @@ test('typing shows to the other member, and Enter sends', async ({ pair: { sende
   await expect(recipient.findAll('message')).toContainText('Hello');
 });
 
-test('deleting a message removes its text from both sides and from a quote', async ({ pair: { sender, recipient } }) => {
+test('deleting a message removes its text from both sides and from a quote', async ({
+  pair: { sender, recipient },
+}) => {
   await sender.sendMessage('My old address');
   await chooseMessageAction(recipient, 'My old address', 'Reply');
   await recipient.sendMessage('Noted');
@@ -38,7 +43,10 @@ test('a photo reaches the other member and opens in full size', async ({ pair: {
   await sender.tapButton('Attach');
   await sender.choosePhoto(() => sender.tapDialogButton('Send a photo'));
   await recipient.tapButton('Open photo');
-  await expect(recipient.page.getByRole('dialog').locator('img').last()).toHaveJSProperty('naturalWidth', 1024);
+  await expect(recipient.page.getByRole('dialog').locator('img').last()).toHaveJSProperty(
+    'naturalWidth',
+    1024,
+  );
 });
 
 test('a shared guide is a card that opens it', async ({ pair: { sender, recipient } }) => {
@@ -56,13 +64,17 @@ test('a message can be translated', async ({ pair: { sender, recipient } }) => {
   await expect(recipient.findText('Where is the pharmacy?')).toBeVisible();
 });
 
-test('a link ends before its punctuation and shows its domain before opening', async ({ pair: { sender, recipient } }) => {
+test('a link ends before its punctuation and shows its domain before opening', async ({
+  pair: { sender, recipient },
+}) => {
   await sender.sendMessage('(see https://example.org/visa).');
   await recipient.findRole('link', 'https://example.org/visa').click();
   await expect(recipient.findText('Open example.org?')).toBeVisible();
 });
 
-test('Persian text reads right to left in the bubble and the preview', async ({ pair: { sender, recipient } }) => {
+test('Persian text reads right to left in the bubble and the preview', async ({
+  pair: { sender, recipient },
+}) => {
   const text = 'فردا Anmeldung دارم';
   await sender.sendMessage(text);
   await expect(recipient.findText(text)).toHaveCSS('direction', 'rtl');
@@ -70,7 +82,9 @@ test('Persian text reads right to left in the bubble and the preview', async ({ 
   await expect(recipient.findText(text)).toHaveCSS('direction', 'rtl');
 });
 
-test('a request for gift cards warns the recipient and links the scam article', async ({ pair: { sender, recipient } }) => {
+test('a request for gift cards warns the recipient and links the scam article', async ({
+  pair: { sender, recipient },
+}) => {
   await sender.sendMessage('Please buy two gift cards and send me the numbers');
   await recipient.tapButton('How this scam works');
   await expect(recipient.findRole('heading', 'Red flags')).toBeVisible();
@@ -85,7 +99,9 @@ test('a reported message is hidden from the reporter', async ({ pair: { sender, 
   await expect(recipient.findText('Something rude')).toHaveCount(0);
 });
 
-test('blocking closes the chat for both without saying why, and unblocking reopens it', async ({ pair: { sender, recipient } }) => {
+test('blocking closes the chat for both without saying why, and unblocking reopens it', async ({
+  pair: { sender, recipient },
+}) => {
   await recipient.tapButton('Chat options');
   await recipient.tapDialogButton('Block this person');
   await recipient.tapDialogButton('Block');

@@ -9,10 +9,17 @@ test('acceptance 1: a guest picks Canada, and Home and the guides show it', asyn
   await expect(guest.findAll('guide-card', 'Social Insurance Number').first()).toBeVisible();
 });
 
-test('acceptance 3: after switching to Germany, guides, jobs and stays are German only', async ({ openAsMember }) => {
+test('acceptance 3: after switching to Germany, guides, jobs and stays are German only', async ({
+  openAsMember,
+}) => {
   const owner = await createMember();
   const inGermany = { countryCode: 'DE', city: 'Berlin', timeZone: 'Europe/Berlin' };
-  await Promise.all([createJob(owner), createStay(owner), createJob(owner, inGermany), createStay(owner, inGermany)]);
+  await Promise.all([
+    createJob(owner),
+    createStay(owner),
+    createJob(owner, inGermany),
+    createStay(owner, inGermany),
+  ]);
   const member = await openAsMember(await createMember());
   const lists = [
     { tile: 'Guides', testId: 'guide-card', canadianText: 'Canada', germanText: 'Germany' },

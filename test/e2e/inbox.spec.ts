@@ -2,7 +2,9 @@ import { expect, test } from './support/fixtures';
 import { createChat, createMember, createThread } from './support/records';
 
 // The three seconds of this check are measured by the benchmark, because timings in a test are noisy.
-test('acceptance 10: a message reaches the other member live and raises their unread count', async ({ openAsMember }) => {
+test('acceptance 10: a message reaches the other member live and raises their unread count', async ({
+  openAsMember,
+}) => {
   const chat = await createChat();
   const sender = await openAsMember(chat.newcomer, chat.path);
   const recipient = await openAsMember(chat.mentor, '/inbox');
@@ -14,7 +16,9 @@ test('acceptance 10: a message reaches the other member live and raises their un
   }
 });
 
-test('opening a chat marks where the unread messages start, and tells the sender', async ({ openAsMember }) => {
+test('opening a chat marks where the unread messages start, and tells the sender', async ({
+  openAsMember,
+}) => {
   const chat = await createChat();
   const sender = await openAsMember(chat.newcomer, chat.path);
   const recipient = await openAsMember(chat.mentor);
@@ -52,7 +56,9 @@ test('a new message brings an archived chat back', async ({ openAsMember }) => {
   await expect(recipient.findAll('inbox-row')).toContainText('Back again');
 });
 
-test('a chat on a community reply waits under Requests, with no badge, until it is accepted', async ({ openAsMember }) => {
+test('a chat on a community reply waits under Requests, with no badge, until it is accepted', async ({
+  openAsMember,
+}) => {
   const authorAccount = await createMember();
   const thread = await createThread(authorAccount);
   const replier = await openAsMember(await createMember(), `/threads/${thread.id}`);

@@ -10,7 +10,9 @@ async function applyToJob(device: Device) {
   await device.tapButton('Send application');
 }
 
-test('acceptance 9: an application shows as pending, and a second one is refused', async ({ openAsMember }) => {
+test('acceptance 9: an application shows as pending, and a second one is refused', async ({
+  openAsMember,
+}) => {
   const job = await createJob(await createMember());
   const applicant = await openAsMember(await createMember(), `/jobs/${job.id}`);
   await applyToJob(applicant);
@@ -36,13 +38,16 @@ test('a job that closes while the note is typed refuses it and keeps the input',
   await firestore.doc(`jobs/${job.id}`).update({ status: 'closed' });
   await applicant.tapButton('Send application');
   await expect(applicant.findText(/listing is closed/)).toBeVisible();
-  for (const [label, value] of Object.entries(APPLICATION)) await expect(applicant.findField(label)).toHaveValue(value);
+  for (const [label, value] of Object.entries(APPLICATION))
+    await expect(applicant.findField(label)).toHaveValue(value);
 });
 
 test('retrying an application whose answer was lost makes no second copy', async ({ openAsMember }) => {
   const job = await createJob(await createMember());
   const applicant = await openAsMember(await createMember(), `/jobs/${job.id}`);
-  await applicant.page.route('**/applyToJob', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await applicant.page.route('**/applyToJob', (route) => route.fetch().then(() => route.abort()), {
+    times: 1,
+  });
   await applyToJob(applicant);
   await applicant.tapButton('Retry');
   await expect(applicant.findAll('request-card')).toHaveCount(1);
@@ -68,7 +73,13 @@ test('an owner posts, edits and closes a job', async ({ openAsMember }) => {
   const title = makeUnique('Cook');
   const owner = await openAsMember(await createMember(), '/my-listings');
   await owner.tapButton('Post a job');
-  await owner.fillFields({ 'Job title': title, Employer: 'Diner', City: 'Halifax', 'Closing date': `${NEXT_YEAR}-05-01`, 'About the job': 'Cook.' });
+  await owner.fillFields({
+    'Job title': title,
+    Employer: 'Diner',
+    City: 'Halifax',
+    'Closing date': `${NEXT_YEAR}-05-01`,
+    'About the job': 'Cook.',
+  });
   await owner.tapButton('Publish');
   await owner.findAll('job-card', title).click();
   await owner.tapButton('Edit');

@@ -30,7 +30,9 @@ test('an empty journey shows 0% and offers the starter checklist', async ({ open
   await expect(member.findText(`0 of ${await member.findAll('journey-item').count()} done`)).toBeVisible();
 });
 
-test('a student who moves in on 1 March sees registration due on 15 March, ahead of the tax ID', async ({ openAsGuest }) => {
+test('a student who moves in on 1 March sees registration due on 15 March, ahead of the tax ID', async ({
+  openAsGuest,
+}) => {
   const guest = await openAsGuest('Germany');
   await chooseMove(guest, 'Studying');
   await guest.openTab('Journey');

@@ -33,6 +33,9 @@ test('the calendar follows the interface language', async ({ openDevice }) => {
   await device.page.goto('/move/DE');
   await device.page.getByRole('textbox').first().fill('2027-03-15');
   await expect(device.findText('15. März 2027')).toBeVisible();
-  await device.findRole('button', /Kalender/).first().click();
+  await device
+    .findRole('button', /Kalender/)
+    .first()
+    .click();
   await expect(device.page.getByRole('dialog')).toContainText('März 2027');
 });

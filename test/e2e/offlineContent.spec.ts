@@ -45,10 +45,16 @@ test('a first start with no backend offers Retry, which then works', async ({ op
 
 test("an editor's change and unpublishing reach the stored pack", async ({ openAsGuest }) => {
   const guest = await openAsGuest('France');
-  const [edited, unpublished] = (await firestore.collection('guides').where('countryCode', '==', 'FR').limit(2).get()).docs;
+  const [edited, unpublished] = (
+    await firestore.collection('guides').where('countryCode', '==', 'FR').limit(2).get()
+  ).docs;
   const readVersion = async () => (await firestore.doc('countries/FR').get()).get('contentVersion');
   const previousVersion = await readVersion();
-  await firestore.batch().update(edited.ref, { title: 'Edited in the console' }).update(unpublished.ref, { published: false }).commit();
+  await firestore
+    .batch()
+    .update(edited.ref, { title: 'Edited in the console' })
+    .update(unpublished.ref, { published: false })
+    .commit();
   await expect.poll(readVersion).not.toBe(previousVersion);
 
   await guest.page.goto('/guides');

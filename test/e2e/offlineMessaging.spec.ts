@@ -1,7 +1,9 @@
 import { expect, test } from './support/fixtures';
 import { createChat, createMember, firestore } from './support/records';
 
-test('messages queued offline show a clock, then land after what was sent meanwhile', async ({ openAsMember }) => {
+test('messages queued offline show a clock, then land after what was sent meanwhile', async ({
+  openAsMember,
+}) => {
   const chat = await createChat();
   const traveller = await openAsMember(chat.newcomer, chat.path);
   const mentor = await openAsMember(chat.mentor, chat.path);
@@ -34,7 +36,9 @@ test('a queued message survives a restart and is sent once', async ({ openAsMemb
   expect((await firestore.collection(`conversations/${chat.id}/messages`).get()).size).toBe(1);
 });
 
-test('a refused message says "Not sent", and Retry sends it once the chat reopens', async ({ openAsMember }) => {
+test('a refused message says "Not sent", and Retry sends it once the chat reopens', async ({
+  openAsMember,
+}) => {
   const chat = await createChat();
   const block = firestore.doc(`users/${chat.mentor.id}/blocks/${chat.newcomer.id}`);
   const member = await openAsMember(chat.newcomer, chat.path);
@@ -60,10 +64,13 @@ test("a sender's fast clock does not put the answer before the question", async 
   await asker.sendMessage('Question');
   await expect(mentor.findAll('message')).toHaveCount(1);
   await mentor.sendMessage('Answer');
-  for (const device of [asker, mentor]) await expect(device.findAll('message')).toHaveText([/^Answer/, /^Question/]);
+  for (const device of [asker, mentor])
+    await expect(device.findAll('message')).toHaveText([/^Answer/, /^Question/]);
 });
 
-test('signing out warns of an unsent message, and the next member finds nothing of it', async ({ openAsMember }) => {
+test('signing out warns of an unsent message, and the next member finds nothing of it', async ({
+  openAsMember,
+}) => {
   const chat = await createChat();
   const device = await openAsMember(chat.newcomer, chat.path);
   await expect(device.findText('Can you help?')).toBeVisible();
@@ -80,6 +87,8 @@ test('signing out warns of an unsent message, and the next member finds nothing 
   await device.tapButton('Sign in');
   await device.verifyAddress(nextMember.email);
   await expect(device.findText(nextMember.name)).toBeVisible();
-  expect(await device.readStorage()).not.toMatch(new RegExp(`Unsent secret|${chat.newcomer.id}|${chat.mentor.name}`));
+  expect(await device.readStorage()).not.toMatch(
+    new RegExp(`Unsent secret|${chat.newcomer.id}|${chat.mentor.name}`),
+  );
   expect((await firestore.collection(`conversations/${chat.id}/messages`).get()).size).toBe(0);
 });

@@ -1,6 +1,11 @@
 import { readFileSync } from 'node:fs';
 
-import { doubleTextSize, findAxeViolations, findClippedText, findSmallTargets } from './support/accessibility';
+import {
+  doubleTextSize,
+  findAxeViolations,
+  findClippedText,
+  findSmallTargets,
+} from './support/accessibility';
 import type { Device } from './support/Device';
 import { expect, test } from './support/fixtures';
 import { startTour, visitStop } from './support/screenTour';
@@ -19,7 +24,7 @@ async function changeLanguage(device: Device, languageName: string) {
 }
 
 test('the tour covers every route', async ({ openAsMember }) => {
-  const routeNames = readFileSync('src/navigation/routes.ts', 'utf8').match(/\w+(?=: defineRoute)/g)!;
+  const routeNames = readFileSync('src/navigation/routes.ts', 'utf8').match(/\w+(?=: \{\s*path: .\w)/g)!;
   const { stops } = await startTour(openAsMember);
   expect(stops.map(({ name }) => name)).toEqual(expect.arrayContaining(routeNames));
 });

@@ -2,7 +2,9 @@ import { readLatestCode } from './support/Device';
 import { expect, test } from './support/fixtures';
 import { createEmail, createMember, firestore } from './support/records';
 
-test('acceptance 2: Save prompts a guest to sign in, and the guide is then in Saved', async ({ openAsGuest }) => {
+test('acceptance 2: Save prompts a guest to sign in, and the guide is then in Saved', async ({
+  openAsGuest,
+}) => {
   const guest = await openAsGuest();
   await guest.page.goto('/guides/CA/CA-bank-account');
   await guest.tapButton('Save');
@@ -26,13 +28,18 @@ test('cancelling the prompt drops the pending action', async ({ openAsGuest }) =
   await expect(guest.findText('Nothing saved yet')).toBeVisible();
 });
 
-test("a guest's country wins at sign-in, and a second browser skips the picker", async ({ openAsGuest, openAsMember }) => {
+test("a guest's country wins at sign-in, and a second browser skips the picker", async ({
+  openAsGuest,
+  openAsMember,
+}) => {
   const member = await createMember({ selectedCountry: 'CA' });
   const guest = await openAsGuest('Germany');
   await guest.openTab('Inbox');
   await guest.tapButton('Sign in');
   await guest.verifyAddress(member.email);
-  await expect.poll(async () => (await firestore.doc(`users/${member.id}`).get()).get('selectedCountry')).toBe('DE');
+  await expect
+    .poll(async () => (await firestore.doc(`users/${member.id}`).get()).get('selectedCountry'))
+    .toBe('DE');
 
   await expect((await openAsMember(member)).findText('Germany')).toBeVisible();
 });

@@ -1,13 +1,26 @@
 import type { Device } from './support/Device';
 import { expect, test } from './support/fixtures';
-import { createMember, createStay, makeUnique, NEXT_YEAR, STAY_FIELDS, writeDocuments } from './support/records';
+import {
+  createMember,
+  createStay,
+  makeUnique,
+  NEXT_YEAR,
+  STAY_FIELDS,
+  writeDocuments,
+} from './support/records';
 
 async function requestStay(device: Device, checkIn: string, checkOut: string, guests = '1') {
-  await device.fillFields({ 'Check-in': `${NEXT_YEAR}-${checkIn}`, 'Check-out': `${NEXT_YEAR}-${checkOut}`, Guests: guests });
+  await device.fillFields({
+    'Check-in': `${NEXT_YEAR}-${checkIn}`,
+    'Check-out': `${NEXT_YEAR}-${checkOut}`,
+    Guests: guests,
+  });
   await device.tapButton('Send request');
 }
 
-test('acceptance 7: too many guests and a check-out before check-in show field errors', async ({ openAsMember }) => {
+test('acceptance 7: too many guests and a check-out before check-in show field errors', async ({
+  openAsMember,
+}) => {
   const stay = await createStay(await createMember(), { capacity: 2 });
   const guest = await openAsMember(await createMember(), `/stays/${stay.id}`);
   await guest.tapButton('Request stay');
@@ -16,7 +29,9 @@ test('acceptance 7: too many guests and a check-out before check-in show field e
   await expect(guest.findText('That is more guests than this stay takes.')).toBeVisible();
 });
 
-test('acceptance 8: after 1-5 June is confirmed, 3-6 June is refused as an overlap', async ({ openAsMember }) => {
+test('acceptance 8: after 1-5 June is confirmed, 3-6 June is refused as an overlap', async ({
+  openAsMember,
+}) => {
   const ownerAccount = await createMember();
   const requestPath = `/stays/${(await createStay(ownerAccount)).id}/request`;
   const firstGuest = await openAsMember(await createMember(), requestPath);
@@ -44,10 +59,13 @@ for (const timezoneId of ['America/Toronto', 'Pacific/Auckland']) {
 
 test('the calendar picks both dates of a range', async ({ openAsMember }) => {
   const stay = await createStay(await createMember());
-  const guest = await openAsMember(await createMember(), `/stays/${stay.id}/request`, { timezoneId: 'America/Vancouver' });
+  const guest = await openAsMember(await createMember(), `/stays/${stay.id}/request`, {
+    timezoneId: 'America/Vancouver',
+  });
   await guest.fillFields({ 'Check-in': `${NEXT_YEAR}-06-01`, 'Check-out': `${NEXT_YEAR}-06-02` });
   await guest.findRole('button', 'Open calendar').first().click();
-  for (const day of [10, 13]) await guest.page.getByTestId(`react-native-paper-dates-day-${NEXT_YEAR}-5-${day}`).click();
+  for (const day of [10, 13])
+    await guest.page.getByTestId(`react-native-paper-dates-day-${NEXT_YEAR}-5-${day}`).click();
   await guest.tapDialogButton('Done');
   await expect(guest.findField('Check-in')).toHaveValue(`${NEXT_YEAR}-06-10`);
   await expect(guest.findField('Check-out')).toHaveValue(`${NEXT_YEAR}-06-13`);
@@ -66,7 +84,12 @@ test('a host posts a stay with a photo, and an edit keeps the photo', async ({ o
   const title = makeUnique('Loft');
   const host = await openAsMember(await createMember(), '/stays');
   await host.tapButton('Post a stay');
-  await host.fillFields({ Title: title, City: 'Regina', 'Price per night (CAD)': '62,5', 'Most guests': '3' });
+  await host.fillFields({
+    Title: title,
+    City: 'Regina',
+    'Price per night (CAD)': '62,5',
+    'Most guests': '3',
+  });
   await host.choosePhoto(() => host.tapButton('Add a photo'));
   await expect(host.findRole('button', 'Remove photo')).toBeVisible();
   await host.tapButton('Publish');
@@ -76,12 +99,19 @@ test('a host posts a stay with a photo, and an edit keeps the photo', async ({ o
   await host.tapButton('Save');
   await expect(host.findText('62.50 CAD a night')).toBeVisible();
   await expect(host.findText('No parties.')).toBeVisible();
-  await expect(host.findRole('button', 'Open photo').locator('img')).toHaveAttribute('src', /^data:image\/jpeg/);
+  await expect(host.findRole('button', 'Open photo').locator('img')).toHaveAttribute(
+    'src',
+    /^data:image\/jpeg/,
+  );
 });
 
 test('a long list loads its later pages on scroll', async ({ openAsGuest }) => {
   await writeDocuments('stays', 'paged', 45, (index) => ({
-    ...STAY_FIELDS, countryCode: 'AU', ownerId: 'host', title: `Room ${index}`, createdAt: new Date(1_700_000_000_000 + index),
+    ...STAY_FIELDS,
+    countryCode: 'AU',
+    ownerId: 'host',
+    title: `Room ${index}`,
+    createdAt: new Date(1_700_000_000_000 + index),
   }));
   const guest = await openAsGuest('Australia');
   await guest.tapButton('Stays');

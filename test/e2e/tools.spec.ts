@@ -24,7 +24,9 @@ test('acceptance 4: 50 EUR at 1.10 shows 55.00 USD and the rate date', async ({ 
   await choosePair(guest, 'EUR', 'USD');
   await guest.findAll('currency-amount').fill('50');
   await expect(guest.findAll('currency-result')).toHaveText('55.00 USD');
-  await expect(guest.findText(`Rate date: ${new Date().toLocaleDateString('en-GB', { dateStyle: 'long' })}`)).toBeVisible();
+  await expect(
+    guest.findText(`Rate date: ${new Date().toLocaleDateString('en-GB', { dateStyle: 'long' })}`),
+  ).toBeVisible();
 });
 
 test('an amount with a decimal comma is echoed as understood', async ({ openAsGuest }) => {
@@ -45,7 +47,9 @@ test('a malformed amount gets a field error and no result', async ({ openAsGuest
 });
 
 test('a rate older than two days says "Rates from"', async ({ openAsGuest }) => {
-  await firestore.doc('rates/USD_ISK').set({ base: 'USD', quote: 'ISK', rate: 130, asOf: addToDate(getToday(), -3, 'days') });
+  await firestore
+    .doc('rates/USD_ISK')
+    .set({ base: 'USD', quote: 'ISK', rate: 130, asOf: addToDate(getToday(), -3, 'days') });
   const guest = await openAsGuest();
   await openTool(guest, /^Currency/);
   await choosePair(guest, 'CAD', 'ISK');
@@ -59,7 +63,9 @@ test('with no stored rate and no connection, rates are unavailable', async ({ op
   await expect(guest.findText('Rates unavailable offline')).toBeVisible();
 });
 
-test('acceptance 5: a translation appears in History, and deleting it empties History', async ({ openAsGuest }) => {
+test('acceptance 5: a translation appears in History, and deleting it empties History', async ({
+  openAsGuest,
+}) => {
   const guest = await openAsGuest();
   await openTool(guest, /^Translate/);
   await choosePair(guest, 'English', 'Spanish');
@@ -72,7 +78,9 @@ test('acceptance 5: a translation appears in History, and deleting it empties Hi
   await expect(guest.findText('No translations yet')).toBeVisible();
 });
 
-test('acceptance 6: offline, Translate says that it needs a connection and keeps the input', async ({ openAsGuest }) => {
+test('acceptance 6: offline, Translate says that it needs a connection and keeps the input', async ({
+  openAsGuest,
+}) => {
   const guest = await openAsGuest();
   await openTool(guest, /^Translate/);
   await guest.fillFields({ 'Text to translate': QUESTION });

@@ -16,7 +16,9 @@ export function PendingMentorRequests(): ReactNode {
   const isBlocked = useIsBlocked();
   const query = useMentorRequestsInfiniteQuery({ memberId: useMemberId(), side: 'received' });
   useRefetchOnReturn(query.refetch);
-  const count = listPagedItems(query).filter(({ status, fromId }) => status === 'pending' && !isBlocked(fromId)).length;
+  const count = listPagedItems(query).filter(
+    ({ status, fromId }) => status === 'pending' && !isBlocked(fromId),
+  ).length;
   if (count === 0) return null;
   return (
     <Button

@@ -10,7 +10,12 @@ import {
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type NativeScrollEvent, StyleSheet, View } from 'react-native';
-import { GiftedChat, type IMessage, Message as GiftedMessage } from 'react-native-gifted-chat';
+import {
+  disableMaintenanceNotice,
+  GiftedChat,
+  type IMessage,
+  Message as GiftedMessage,
+} from 'react-native-gifted-chat';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useChat } from './ChatContext';
@@ -22,6 +27,8 @@ import { useMemberId } from '../../hooks/useSession';
 import { SPACING } from '../../theme/tokens';
 import { IconCircle } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
+
+disableMaintenanceNotice();
 
 const JUMP_BUTTON_OFFSET = 300;
 

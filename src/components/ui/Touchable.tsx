@@ -14,7 +14,7 @@ export function Touchable({ style, ...props }: TouchableProps): ReactNode {
   return (
     <Pressable
       role="button"
-{...getActivationKeyProps(props)}
+      {...getActivationKeyProps(props)}
       {...props}
       style={({ pressed }) => [styles.target, style, (pressed || props.disabled) && styles.dimmed]}
     />

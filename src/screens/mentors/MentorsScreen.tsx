@@ -20,14 +20,18 @@ export function MentorsScreen({ route }: ScreenProps<'Mentors'>): ReactNode {
   const { getName, listNameOptions } = useFormatter();
   const countryCode = useCountryCode();
   const isMentor = useProfileQuery(useMemberId()).currentData?.isMentor ?? false;
-  const [tab, setTab] = useState<(typeof TABS)[number]>(route.params?.tab === 'received' ? 'received' : 'find');
+  const [tab, setTab] = useState<(typeof TABS)[number]>(
+    route.params?.tab === 'received' ? 'received' : 'find',
+  );
   const [topic, setTopic] = useState(route.params?.topic);
   const [language, setLanguage] = useState('');
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const tabOptions = TABS.filter((value) => isMentor || value === tab || value !== 'received').map((value) => ({
-    value,
-    label: t(`mentors.tabs.${value}`),
-  }));
+  const tabOptions = TABS.filter((value) => isMentor || value === tab || value !== 'received').map(
+    (value) => ({
+      value,
+      label: t(`mentors.tabs.${value}`),
+    }),
+  );
   const languageLabel = language ? getName('languages', language) : t('mentors.anyLanguage');
 
   return (

@@ -30,7 +30,7 @@ export function InboxScreen(): ReactNode {
   const requestCount = useInboxQuery({ memberId, folder: 'requests', maxCount: INBOX_PAGE_SIZE }).currentData
     ?.items.length;
   const isMentor = useProfileQuery(memberId).currentData?.isMentor;
-const folderOptions = INBOX_FOLDERS.map((value) => ({
+  const folderOptions = INBOX_FOLDERS.map((value) => ({
     value,
     label: t(`inbox.folders.${value}`) + (value === 'requests' && requestCount ? ` (${requestCount})` : ''),
   }));
@@ -42,7 +42,7 @@ const folderOptions = INBOX_FOLDERS.map((value) => ({
         <>
           <SearchField placeholder={t('inbox.search')} value={searchText} onChange={setSearchText} />
           <SegmentedTabs options={folderOptions} value={folder} onChange={setFolder} />
-{isMentor && <PendingMentorRequests />}
+          {isMentor && <PendingMentorRequests />}
         </>
       }
     >

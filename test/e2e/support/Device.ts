@@ -11,7 +11,10 @@ export function isBackendUrl(url: URL): boolean {
 }
 
 export function readLatestCode(address: string): string {
-  const messages = readFileSync('dev/.outbox.jsonl', 'utf8').trim().split('\n').map((line) => JSON.parse(line));
+  const messages = readFileSync('dev/.outbox.jsonl', 'utf8')
+    .trim()
+    .split('\n')
+    .map((line) => JSON.parse(line));
   return messages.findLast(({ to }) => to === address).text.match(/\d{6}/)[0];
 }
 
@@ -124,13 +127,17 @@ export class Device {
 
   /** A phone has the whole app installed, so this first waits for the browser to hold all of its code. */
   async setAirplaneMode(isOn: boolean) {
-    await this.page.waitForFunction(() => performance.getEntriesByType('resource').some(({ name }) => name.includes('ProfileScreen')));
+    await this.page.waitForFunction(() =>
+      performance.getEntriesByType('resource').some(({ name }) => name.includes('deferredScreens')),
+    );
     await this.page.context().setOffline(isOn);
   }
 
   async setColorScheme(colorScheme: 'light' | 'dark') {
     await this.page.emulateMedia({ colorScheme });
-    await this.page.evaluate(() => new Promise((resolve) => requestAnimationFrame(() => requestIdleCallback(resolve))));
+    await this.page.evaluate(
+      () => new Promise((resolve) => requestAnimationFrame(() => requestIdleCallback(resolve))),
+    );
   }
 
   async restoreBackend() {

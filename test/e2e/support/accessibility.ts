@@ -5,7 +5,10 @@ const MIN_TARGET_SIZE = 44;
 const SHOWN = ':not([aria-hidden="true"], [aria-hidden="true"] *)';
 
 export async function findAxeViolations(page: Page): Promise<string[]> {
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] }).analyze();
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)} ${nodes[0].failureSummary}`);
@@ -13,16 +16,20 @@ export async function findAxeViolations(page: Page): Promise<string[]> {
 
 /** Links inside a sentence are exempt, as in WCAG. */
 export function findSmallTargets(page: Page): Promise<string[]> {
-  return page.locator(`:is(button, input, textarea, [role=tab], [role=checkbox], [role=radio], div[role=link])${SHOWN}`).evaluateAll(
-    (elements, minSize) =>
-      elements
-        .filter((element) => {
-          const { width, height } = element.getBoundingClientRect();
-          return width > 0 && Math.round(Math.min(width, height)) < minSize;
-        })
-        .map((element) => element.getAttribute('aria-label') ?? element.textContent),
-    MIN_TARGET_SIZE,
-  );
+  return page
+    .locator(
+      `:is(button, input, textarea, [role=tab], [role=checkbox], [role=radio], div[role=link])${SHOWN}`,
+    )
+    .evaluateAll(
+      (elements, minSize) =>
+        elements
+          .filter((element) => {
+            const { width, height } = element.getBoundingClientRect();
+            return width > 0 && Math.round(Math.min(width, height)) < minSize;
+          })
+          .map((element) => element.getAttribute('aria-label') ?? element.textContent),
+      MIN_TARGET_SIZE,
+    );
 }
 
 /** A browser has no system text size, so this scales text as a phone would: not icons, and tab labels by 1.3. */
@@ -43,13 +50,20 @@ export async function doubleTextSize(page: Page) {
 export function findClippedText(page: Page): Promise<string[]> {
   return page.locator(`[dir=auto]${SHOWN}:not(input, textarea)`).evaluateAll((elements) => {
     function isInScrollingRow(element: Element | null): boolean {
-      return element !== null && (getComputedStyle(element).overflowX === 'auto' || isInScrollingRow(element.parentElement));
+      return (
+        element !== null &&
+        (getComputedStyle(element).overflowX === 'auto' || isInScrollingRow(element.parentElement))
+      );
     }
     return elements
       .filter((element) => {
         const { left, right, width } = element.getBoundingClientRect();
-        const overflowsBox = getComputedStyle(element).textOverflow !== 'ellipsis' && element.scrollWidth > element.clientWidth + 1;
-        return width > 0 && !isInScrollingRow(element) && (left < -1 || right > innerWidth + 1 || overflowsBox);
+        const overflowsBox =
+          getComputedStyle(element).textOverflow !== 'ellipsis' &&
+          element.scrollWidth > element.clientWidth + 1;
+        return (
+          width > 0 && !isInScrollingRow(element) && (left < -1 || right > innerWidth + 1 || overflowsBox)
+        );
       })
       .map((element) => element.textContent.slice(0, 60));
   });

@@ -17,12 +17,15 @@ function recordProblems(context: BrowserContext, problems: string[]) {
   context.on('weberror', (error) => problems.push(`Uncaught: ${error.error().stack}`));
   context.on('console', (message) => {
     // The browser itself logs each refused or failed backend request. The tests cause those on purpose.
-    const isBrowserNetworkLog = message.text().startsWith('Failed to load resource') && isBackendUrl(new URL(message.location().url));
-    if (message.type() === 'error' && !isBrowserNetworkLog) problems.push(`Console: ${message.text()} (${message.location().url})`);
+    const isBrowserNetworkLog =
+      message.text().startsWith('Failed to load resource') && isBackendUrl(new URL(message.location().url));
+    if (message.type() === 'error' && !isBrowserNetworkLog)
+      problems.push(`Console: ${message.text()} (${message.location().url})`);
   });
   context.on('request', (request) => {
     const url = new URL(request.url());
-    if (url.origin !== APP_ORIGIN && url.protocol !== 'data:' && !isBackendUrl(url)) problems.push(`Request to ${url}`);
+    if (url.origin !== APP_ORIGIN && url.protocol !== 'data:' && !isBackendUrl(url))
+      problems.push(`Request to ${url}`);
   });
 }
 

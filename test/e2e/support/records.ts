@@ -38,7 +38,13 @@ export async function createMember(profile: Partial<Profile> = {}): Promise<Memb
 }
 
 export function createMentor(profile: Partial<Profile> = {}): Promise<Member> {
-  return createMember({ isMentor: true, languages: ['en'], mentorExpertise: ['banking'], mentorCountries: ['CA'], ...profile });
+  return createMember({
+    isMentor: true,
+    languages: ['en'],
+    mentorExpertise: ['banking'],
+    mentorCountries: ['CA'],
+    ...profile,
+  });
 }
 
 async function createRecord<T extends object>(collection: string, fields: T) {
@@ -47,13 +53,25 @@ async function createRecord<T extends object>(collection: string, fields: T) {
 }
 
 export const JOB_FIELDS = {
-  city: 'Toronto', timeZone: 'America/Toronto', status: 'open', employer: 'Test Bakery', type: 'full', description: 'Bake bread.',
+  city: 'Toronto',
+  timeZone: 'America/Toronto',
+  status: 'open',
+  employer: 'Test Bakery',
+  type: 'full',
+  description: 'Bake bread.',
   closesAt: addToDate(getToday(), 1, 'months'),
 };
 
 export const STAY_FIELDS = {
-  city: 'Toronto', timeZone: 'America/Toronto', status: 'open', nightlyPrice: '45', currency: 'CAD', capacity: 2,
-  rules: 'No smoking.', photos: [], thumbnail: null,
+  city: 'Toronto',
+  timeZone: 'America/Toronto',
+  status: 'open',
+  nightlyPrice: '45',
+  currency: 'CAD',
+  capacity: 2,
+  rules: 'No smoking.',
+  photos: [],
+  thumbnail: null,
 };
 
 export const MESSAGE_FIELDS = { replyToId: null, guideId: null, thumbnail: null, deletedAt: null };
@@ -67,24 +85,49 @@ export function createStay(owner: Member, fields = {}) {
 }
 
 export function createTip(author: Member, fields = {}) {
-  return createRecord('tips', { authorId: author.id, topic: 'banking', body: 'Ask about fees.', votes: 0, status: 'visible', ...fields });
+  return createRecord('tips', {
+    authorId: author.id,
+    topic: 'banking',
+    body: 'Ask about fees.',
+    votes: 0,
+    status: 'visible',
+    ...fields,
+  });
 }
 
 export function createThread(author: Member) {
-  return createRecord('threads', { authorId: author.id, body: 'Any advice?', replyCount: 0, status: 'visible', lastActivityAt: new Date() });
+  return createRecord('threads', {
+    authorId: author.id,
+    body: 'Any advice?',
+    replyCount: 0,
+    status: 'visible',
+    lastActivityAt: new Date(),
+  });
 }
 
 /** Two members with an accepted mentor request, and the path of their chat. */
 export async function createChat() {
   const [newcomer, mentor] = await Promise.all([createMember(), createMentor()]);
-  await addMentorRequest({ fromId: newcomer.id, mentorId: mentor.id, status: 'accepted', message: 'Can you help?' });
+  await addMentorRequest({
+    fromId: newcomer.id,
+    mentorId: mentor.id,
+    status: 'accepted',
+    message: 'Can you help?',
+  });
   const id = getConversationId([newcomer.id, mentor.id]);
-  await expect.poll(async () => (await firestore.doc(`users/${mentor.id}/inbox/${id}`).get()).exists).toBe(true);
+  await expect
+    .poll(async () => (await firestore.doc(`users/${mentor.id}/inbox/${id}`).get()).exists)
+    .toBe(true);
   return { newcomer, mentor, id, path: `/chats/${id}` };
 }
 
 /** Writes `count` documents with the ids `<idPrefix>-<index>`. */
-export async function writeDocuments(collectionPath: string, idPrefix: string, count: number, build: (index: number) => object) {
+export async function writeDocuments(
+  collectionPath: string,
+  idPrefix: string,
+  count: number,
+  build: (index: number) => object,
+) {
   for (let start = 0; start < count; start += 500) {
     const batch = firestore.batch();
     for (let index = start; index < Math.min(start + 500, count); index += 1) {

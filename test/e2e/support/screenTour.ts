@@ -1,7 +1,16 @@
 import type { RootParamList, TabParamList } from '../../../src/navigation/types';
 import type { Device } from './Device';
 import { expect } from './fixtures';
-import { createChat, createJob, createMessages, createStay, createThread, createTip, type Member, NEXT_YEAR } from './records';
+import {
+  createChat,
+  createJob,
+  createMessages,
+  createStay,
+  createThread,
+  createTip,
+  type Member,
+  NEXT_YEAR,
+} from './records';
 
 type ScreenName = Exclude<keyof RootParamList, 'Main'> | keyof TabParamList;
 
@@ -36,7 +45,9 @@ async function useEveryFeature(device: Device, jobId: string, stayId: string) {
 export async function startTour(openAsMember: (member: Member) => Promise<Device>) {
   const chat = await createChat();
   const { mentor, newcomer } = chat;
-  const [job, stay, tip, thread] = await Promise.all([createJob, createStay, createTip, createThread].map((create) => create(mentor)));
+  const [job, stay, tip, thread] = await Promise.all(
+    [createJob, createStay, createTip, createThread].map((create) => create(mentor)),
+  );
   await createMessages(chat.id, mentor, 2);
   const device = await openAsMember(newcomer);
   await useEveryFeature(device, job.id, stay.id);
@@ -93,7 +104,11 @@ export async function startTour(openAsMember: (member: Member) => Promise<Device
     About: ['/about', 'operator@example.org'],
     CommunityRules: ['/rules'],
   };
-  const stops: TourStop[] = Object.entries(screens).map(([name, [path, content]]) => ({ name, path, content }));
+  const stops: TourStop[] = Object.entries(screens).map(([name, [path, content]]) => ({
+    name,
+    path,
+    content,
+  }));
   return { device, stops };
 }
 
