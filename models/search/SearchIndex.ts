@@ -1,92 +1,69 @@
-import MiniSearch, { type SearchOptions } from 'minisearch';
+import MiniSearch from 'minisearch';
 
-import type { Benefit, CountryPack, GlossaryTerm, Guide, ScamArticle } from '../content';
-import { splitIntoWords, toSearchTerm } from './terms';
+import type { CountryPack, GlossaryTerm } from '../content';
+import { type ArticleMatch, FIELD_BOOSTS, listArticles, toDocumentFields } from './articleDocuments';
+import { GlossaryIndex } from './GlossaryIndex';
+import { QueryParser } from './QueryParser';
+import { rankArticles } from './ranking';
+import { Vocabulary } from './Vocabulary';
+
+export type { ArticleMatch };
 
 export const MAX_QUERY_LENGTH = 200;
 const MAX_ARTICLE_COUNT = 12;
 const MAX_DEFINITION_COUNT = 2;
-const FIELD_BOOSTS = { title: 2.5, keywords: 2, questions: 2, summary: 1, body: 0.8 };
-
-export interface ArticleMatch {
-  kind: 'guide' | 'benefit' | 'scam';
-  article: Guide | Benefit | ScamArticle;
-}
+const INDEXING_CHUNK_SIZE = 10;
+const BM25_PARAMETERS = { k: 1.8, b: 0.6, d: 0 };
 
 export interface SearchResults {
   articles: ArticleMatch[];
   definitions: GlossaryTerm[];
 }
 
-function getBodyText(article: ArticleMatch['article']): string {
-  if ('howToApply' in article) return [...article.eligibility, article.howToApply].join(' ');
-  return 'redFlags' in article ? [article.body, ...article.redFlags].join(' ') : article.body;
-}
-
-function toSearchTerms(text: string): string[] {
-  return splitIntoWords(text).flatMap((word) => toSearchTerm(word) ?? []);
-}
-
 /** Full-text search over one country pack. It runs on the device and keeps no query. */
 export class SearchIndex {
-  private readonly entries: ArticleMatch[];
-  private readonly glossaryByName = new Map<string, GlossaryTerm>();
-  private readonly vocabulary = new Set<string>();
+  private readonly articles: ArticleMatch[];
+  private readonly glossary: GlossaryIndex;
+  private readonly queryParser: QueryParser;
+  private readonly vocabulary = new Vocabulary();
+  // Documents and queries arrive as finished terms.
   private readonly index = new MiniSearch({
     fields: Object.keys(FIELD_BOOSTS),
-    tokenize: toSearchTerms,
-    processTerm: (term) => {
-      this.vocabulary.add(term);
-      return term;
-    },
+    tokenize: (text) => text.split(' '),
+    processTerm: (term) => term,
+    searchOptions: { boost: FIELD_BOOSTS, bm25: BM25_PARAMETERS },
   });
 
-  private readonly searchOptions: SearchOptions = {
-    boost: FIELD_BOOSTS,
-    processTerm: (term) => term,
-    // Only a word that no article uses is treated as a typo or as unfinished.
-    fuzzy: (term) => (this.vocabulary.has(term) || term.length < 4 ? false : 0.3),
-    maxFuzzy: 2,
-    prefix: (term, index, terms) =>
-      index === terms.length - 1 && term.length > 1 && !this.vocabulary.has(term),
-  };
-
   private constructor(pack: CountryPack) {
-    this.entries = [
-      ...pack.guides.map((article): ArticleMatch => ({ kind: 'guide', article })),
-      ...pack.benefits.map((article): ArticleMatch => ({ kind: 'benefit', article })),
-      ...pack.scamArticles.map((article): ArticleMatch => ({ kind: 'scam', article })),
-    ];
-    for (const entry of pack.glossaryTerms) {
-      for (const name of [entry.term, ...entry.aliases])
-        this.glossaryByName.set(toSearchTerms(name).join(' '), entry);
-    }
+    this.articles = listArticles(pack);
+    this.glossary = new GlossaryIndex(pack.glossaryTerms, this.vocabulary);
+    this.queryParser = new QueryParser(this.vocabulary, pack.country);
   }
 
   /** Indexes in chunks, so that typing stays responsive meanwhile. */
   static async build(pack: CountryPack): Promise<SearchIndex> {
     const searchIndex = new SearchIndex(pack);
-    const documents = searchIndex.entries.map(({ article }, id) => ({
-      ...article,
-      id,
-      body: getBodyText(article),
-    }));
-    await searchIndex.index.addAllAsync(documents);
+    const { articles, index, vocabulary } = searchIndex;
+    for (const [id, match] of articles.entries()) {
+      if (id % INDEXING_CHUNK_SIZE === 0) await new Promise((resolve) => setTimeout(resolve, 0));
+      index.add({ id, ...toDocumentFields(match, pack.glossaryTerms, vocabulary) });
+    }
     return searchIndex;
   }
 
   search(query: string): SearchResults {
     const text = query.slice(0, MAX_QUERY_LENGTH);
-    const matches = this.index.search(text, this.searchOptions).slice(0, MAX_ARTICLE_COUNT);
+    const parsedQuery = this.queryParser.parse(text);
     return {
-      articles: matches.flatMap(({ id }) => this.entries[id] ?? []),
-      definitions: this.findDefinitions(text),
+      articles: rankArticles(parsedQuery, (term) => this.scoreTerm(term)).slice(0, MAX_ARTICLE_COUNT),
+      definitions: this.glossary.findEntries(text, parsedQuery.termsByWord).slice(0, MAX_DEFINITION_COUNT),
     };
   }
 
-  private findDefinitions(query: string): GlossaryTerm[] {
-    const phrase = ` ${toSearchTerms(query).join(' ')} `;
-    const matches = [...this.glossaryByName].filter(([name]) => name !== '' && phrase.includes(` ${name} `));
-    return [...new Set(matches.map(([, entry]) => entry))].slice(0, MAX_DEFINITION_COUNT);
+  private scoreTerm(term: string): { match: ArticleMatch; score: number }[] {
+    return this.index.search(term).flatMap(({ id, score }) => {
+      const match = this.articles[id];
+      return match ? { match, score } : [];
+    });
   }
 }
