@@ -44,8 +44,9 @@ export class QueryParser {
     country: Country,
   ) {
     // A word of the lexicon is spelt correctly even when no article uses it.
+    const equivalentWords = [...EQUIVALENT_WORDS].flat();
     const thesaurusWords = THESAURUS.flatMap(({ items }) => items);
-    vocabulary.addText([...STOP_WORDS, ...EQUIVALENT_WORDS.keys(), ...thesaurusWords].join(' '));
+    vocabulary.addText([...STOP_WORDS, ...equivalentWords, ...thesaurusWords].join(' '));
     this.weakTerms = new Set(
       vocabulary.addText([...WEAK_WORDS, country.code, country.name, ...country.aliases].join(' ')),
     );

@@ -1,7 +1,7 @@
 import SearchableMap from 'minisearch/SearchableMap';
 
 import { foldText } from '../text';
-import { listTranspositions, toPhoneticKey } from './spelling';
+import { foldUmlautDigraphs, listTranspositions, toPhoneticKey } from './spelling';
 import { tokenize, toTerm } from './terms';
 
 const MAX_COMPLETION_COUNT = 4;
@@ -12,7 +12,7 @@ const MIN_COMPOUND_PART_LENGTH = 3;
 const MIN_ONE_EDIT_LENGTH = 3;
 const MIN_PHONETIC_LENGTH = 4;
 const MIN_SUBSTITUTION_LENGTH = 5;
-const MIN_TWO_EDIT_LENGTH = 8;
+const MIN_TWO_EDIT_LENGTH = 9;
 
 interface WordEntry {
   /** `null` for a stop word, so that a misspelt stop word is corrected and then ignored. */
@@ -49,7 +49,9 @@ export class Vocabulary {
   /** Returns the terms of the most frequent words that start with `prefix`. */
   findCompletions(prefix: string): string[] {
     if (prefix.length < MIN_COMPLETION_LENGTH) return [];
-    return this.rankTerms([...this.entriesByWord.atPrefix(prefix).keys()])
+    const spellings = [prefix, foldUmlautDigraphs(prefix)];
+    const wordsBySpelling = spellings.map((spelling) => [...this.entriesByWord.atPrefix(spelling).keys()]);
+    return this.rankTerms(wordsBySpelling.find((words) => words.length > 0) ?? [])
       .filter((term) => term !== null)
       .slice(0, MAX_COMPLETION_COUNT);
   }

@@ -5,6 +5,8 @@ import type { Vocabulary } from './Vocabulary';
 /** Each of the first four fields includes the one before it, so a word of the title scores in all four. */
 export const FIELD_BOOSTS = { title: 0.15, keywords: 0.4, metadata: 0.4, fullText: 1, pairs: 1 };
 
+export type DocumentFields = Record<keyof typeof FIELD_BOOSTS, string>;
+
 export interface ArticleMatch {
   kind: 'guide' | 'benefit' | 'scam';
   article: Guide | Benefit | ScamArticle;
@@ -30,7 +32,7 @@ export function toDocumentFields(
   { kind, article }: ArticleMatch,
   glossaryTerms: GlossaryTerm[],
   vocabulary: Vocabulary,
-): Record<keyof typeof FIELD_BOOSTS, string> {
+): DocumentFields {
   const glossaryNames = glossaryTerms
     .filter(({ guide }) => guide === article.id)
     .flatMap(({ term, aliases }) => [term, ...aliases]);

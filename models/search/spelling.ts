@@ -18,3 +18,8 @@ export function toPhoneticKey(word: string): string {
     .replace(/[aeiouy]+/g, 'a')
     .replace(/(.)\1/g, '$1');
 }
+
+/** People without a German keyboard type "ue" for "ü", which `foldText` has already made "u". */
+export function foldUmlautDigraphs(word: string): string {
+  return word.replace(/([aou])e/g, '$1');
+}

@@ -4,6 +4,7 @@ import { foldText } from '../text';
 import { EQUIVALENT_WORDS } from './lexicon/equivalentWords';
 import { parseWordList } from './lexicon/parseList';
 import { STOP_WORDS } from './lexicon/stopWords';
+import { foldUmlautDigraphs } from './spelling';
 
 const MAX_PAIR_DISTANCE = 2;
 // The stemmer would merge each with a word of another meaning, such as "universal" with "university".
@@ -32,7 +33,7 @@ export function toTerm(token: string): string | null {
   const baseWord = EQUIVALENT_WORDS.get(word) ?? word;
   // The stemmer reads the last letter of "IRS" or "DHS" as a plural.
   if (UNSTEMMED_WORDS.has(baseWord) || /^..s$/.test(baseWord)) return baseWord;
-  return stemmer(baseWord).replace(/([aou])e/g, '$1');
+  return foldUmlautDigraphs(stemmer(baseWord));
 }
 
 export function toTerms(text: string): string[] {

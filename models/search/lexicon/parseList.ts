@@ -2,7 +2,7 @@ export function parseWordList(list: string): string[] {
   return list.trim().split(/\s+/);
 }
 
-/** Parses rows of the form "head: item, item". A row may continue on further lines and ends at a semicolon. */
+/** Parses rows of the form "head: item, item;". A row may span several lines. */
 export function parseTable(table: string): { head: string; items: string[] }[] {
   return table
     .split(';')

@@ -2,10 +2,11 @@ import { parseWordList } from './parseList';
 
 // A pack is too small for its word counts to show that these words are common in every kind of question.
 const GENERAL_WORDS = `
-  after ago always ask back bad badly before best better big come day down eight every few find first five four
-  give go good happen help keep last less little live long look lot make many mean month more most much
-  myself near new next nine no off old only other out over own people person problem put same see seven since six small
-  someone soon take ten think three time today tomorrow try two up use week well year yesterday yet`;
+  after ago always ask back bad badly before best better big come day down eight every few find first five
+  four give go good happen help keep last less let little live long look lot make many mean month more
+  most much myself near new next nine no off old only other out over own people person problem put same
+  see seven since six small someone soon take ten think three time today tomorrow try two up use week well
+  year yesterday yet`;
 
 // "A room in Melbourne" is about renting, although only the transport guide names the city.
 const PLACE_NAMES = `
