@@ -37,7 +37,12 @@ export function createProviders(settings: Record<string, string | undefined>): P
       : null,
     rateFeed: RATES_URL ? createFrankfurterFeed({ url: RATES_URL, timeoutMs: TIMEOUT_MS }) : null,
     relyingParty: PASSKEY_DOMAIN
-      ? { id: PASSKEY_DOMAIN, origins: requireSetting('PASSKEY_ORIGINS').split(/[\s,]+/) }
+      ? {
+          id: PASSKEY_DOMAIN,
+          origins: requireSetting('PASSKEY_ORIGINS')
+            .split(/[\s,]+/)
+            .filter(Boolean),
+        }
       : null,
   };
 }

@@ -5,14 +5,32 @@ export interface ServiceAddress {
   timeoutMs: number;
 }
 
+interface ServiceResponse {
+  ok: boolean;
+  status: number;
+  /** `undefined` when the body is not JSON. */
+  json: unknown;
+}
+
+/** Drops the parser's error, because it quotes `body`, which can hold a person's text and must not be logged. */
+function parseJson(body: string): unknown {
+  try {
+    return JSON.parse(body);
+  } catch {
+    return undefined;
+  }
+}
+
+/** Throws `timeout` unless the whole response arrives within `service.timeoutMs`. */
 export async function fetchFromService(
   service: ServiceAddress,
   path: string,
   init: RequestInit = {},
-): Promise<Response> {
+): Promise<ServiceResponse> {
   const signal = AbortSignal.timeout(service.timeoutMs);
   try {
-    return await fetch(service.url.replace(/\/$/, '') + path, { ...init, signal });
+    const response = await fetch(service.url.replace(/\/$/, '') + path, { ...init, signal });
+    return { ok: response.ok, status: response.status, json: parseJson(await response.text()) };
   } catch (error) {
     throw signal.aborted ? new AppError('timeout') : error;
   }

@@ -9,7 +9,7 @@ export function createFrankfurterFeed(service: ServiceAddress): RateFeed {
     async fetchUsdRates() {
       const response = await fetchFromService(service, `/v2/rates?base=${PIVOT_CURRENCY}`);
       if (!response.ok) throw new Error(`The rate feed answered with status ${response.status}`);
-      const rows = z.array(z.looseObject({})).parse(await response.json());
+      const rows = z.array(z.looseObject({})).parse(response.json);
       return rows
         .flatMap((row) => rateSchema.safeParse({ ...row, asOf: row.date }).data ?? [])
         .filter(({ base, quote }) => base !== quote);

@@ -18,7 +18,7 @@ export function createLibreTranslator({
 }: ServiceAddress & { apiKey?: string }): Translator {
   async function fetchJson(path: string, init?: RequestInit): Promise<unknown> {
     const response = await fetchFromService(service, path, init);
-    if (response.ok) return response.json();
+    if (response.ok) return response.json;
     const code = ERROR_CODES_BY_STATUS[response.status];
     throw code
       ? new AppError(code)
