@@ -44,8 +44,9 @@ export const communityFunctions = {
     if (!after.exists) {
       // Hidden replies stay, because they still count against their authors' "trusted" badge.
       await deleteMatches(queryByFields('replies', { threadId, status: 'visible' }));
-    } else if (before.exists && before.get('status') !== after.get('status')) {
-      await refreshBadges(after.get('authorId'));
+    }
+    if (before.exists && before.get('status') !== after.get('status')) {
+      await refreshBadges(before.get('authorId'));
     }
   }),
 

@@ -33,6 +33,8 @@ export async function finishDeletion(memberId: string): Promise<void> {
   const account = await getRef(`accounts/${memberId}`).get();
   if (account.get('status') !== 'deleting') return;
 
+  // The mentor card goes first, so that nobody can send a request after the requests are deleted.
+  await getRef(`mentors/${memberId}`).delete();
   await Promise.all([
     anonymizePosts(memberId, account.get('shouldErasePosts') === true),
     deleteListingData(memberId),
@@ -47,9 +49,8 @@ export async function finishDeletion(memberId: string): Promise<void> {
     deleteMatches(queryBlocksOf(memberId)),
     deleteMatches(queryReportsOf(memberId)),
     deleteMatches(queryByFields('signInMethods', { memberId })),
-    ...['memberCards', 'memberPhotos', 'mentors'].map((collection) =>
-      getRef(`${collection}/${memberId}`).delete(),
-    ),
+    getRef(`memberCards/${memberId}`).delete(),
+    getRef(`memberPhotos/${memberId}`).delete(),
   ]);
 
   // Unlike deleteUser, deleteUsers succeeds when the user is already gone.

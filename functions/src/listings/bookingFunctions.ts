@@ -17,7 +17,14 @@ import { queryConfirmedBookingsEndingAfter } from '../../../models/queries';
 import { staySchema } from '../../../models/stays';
 import { syncTie, type Tie } from '../messaging/ties';
 import { createMemberCallable } from '../shared/callable';
-import { buildQuery, getRef, hashParts, requireDocument, runTransaction } from '../shared/database';
+import {
+  buildQuery,
+  getRef,
+  hashParts,
+  parseSnapshot,
+  requireDocument,
+  runTransaction,
+} from '../shared/database';
 import type { Session } from '../shared/session';
 import { changeStatus, type Transitions } from '../shared/statusChange';
 import { createWriteTrigger } from '../shared/trigger';
@@ -47,10 +54,13 @@ async function requestBooking(input: CallInput<'requestBooking'>, { memberId }: 
   const [problem] = findBookingProblems(input, stay);
   if (problem) throw new AppError(problem.code, problem.field);
 
+  // The id follows from the request, so a retry finds the same booking.
+  const bookingRef = getRef(`bookings/${hashParts(stay.id, memberId, input.checkIn, input.checkOut)}`);
   await runTransaction(async (transaction) => {
+    const existing = parseSnapshot(await transaction.get(bookingRef), bookingSchema);
+    if (existing && isBookingActive(existing) && existing.guests === input.guests) return;
     await requireFreeDates(transaction, input);
-    // The id follows from the request, so a retry rewrites the same booking.
-    transaction.set(getRef(`bookings/${hashParts(stay.id, memberId, input.checkIn, input.checkOut)}`), {
+    transaction.set(bookingRef, {
       ...input,
       title: stay.title,
       timeZone: stay.timeZone,

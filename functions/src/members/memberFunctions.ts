@@ -1,18 +1,24 @@
 import { publishMemberCard } from './publishMemberCard';
 import { refreshBadges } from './refreshBadges';
-import { queryConversationsOf } from '../../../models/queries';
+import { queryTiesOf } from '../../../models/queries';
 import { refreshConversation } from '../messaging/refreshConversation';
-import { forEachMatch } from '../shared/bulkWrites';
+import { writeInChunks } from '../shared/bulkWrites';
+import { buildQuery } from '../shared/database';
 import { createWriteTrigger } from '../shared/trigger';
+
+/** Starts from the ties, because one that was made before the profile existed has no conversation yet. */
+async function refreshConversationsOf(memberId: string): Promise<void> {
+  const ties = await buildQuery(queryTiesOf(memberId)).select('conversationId').get();
+  const conversationIds = new Set<string>(ties.docs.map((tie) => tie.get('conversationId')));
+  await writeInChunks([...conversationIds], refreshConversation);
+}
 
 export const memberFunctions = {
   onProfileWritten: createWriteTrigger('users/{memberId}', async ({ memberId }, { before, after }) => {
     const hasChanged = (field: string): boolean => before.get(field) !== after.get(field);
     if (hasChanged('isMentor')) await refreshBadges(memberId);
     await publishMemberCard(memberId);
-    if (hasChanged('displayName') || hasChanged('photoVersion')) {
-      await forEachMatch(queryConversationsOf(memberId), ({ id }) => refreshConversation(id));
-    }
+    if (hasChanged('displayName') || hasChanged('photoVersion')) await refreshConversationsOf(memberId);
   }),
 
   // A suspension takes a mentor off the list, and lifting it in the console puts them back.

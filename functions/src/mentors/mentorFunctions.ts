@@ -63,7 +63,9 @@ export const mentorFunctions = {
   setMentorOffer: createMemberCallable('setMentorOffer', {
     schema: z.object({ offer: mentorOfferSchema.nullable() }),
     async handle({ offer }, { memberId }) {
-      await getRef(`users/${memberId}`).update(toProfileFields(offer));
+      const profile = await getRef(`users/${memberId}`).get();
+      if (!profile.exists) throw new AppError('not-found');
+      await profile.ref.update(toProfileFields(offer));
       // The profile trigger does this too, but the app reloads the mentor list as soon as the call returns.
       await publishMemberCard(memberId);
     },

@@ -25,7 +25,8 @@ export async function syncTie(sourceRef: DocumentReference, readTie: TieReader):
 
     if (!tie || memberIds.length < 2) {
       // An ended tie is kept, so that a retried event still finds the conversation to close.
-      if (storedTie.exists) transaction.update(tieRef, { isActive: false });
+      // Its note is dropped, because an editor may have ended the tie to remove that text.
+      if (storedTie.exists) transaction.update(tieRef, { isActive: false, 'reason.note': '' });
       return previousIds;
     }
     const conversationId = getConversationId(memberIds);

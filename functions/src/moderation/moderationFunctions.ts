@@ -1,16 +1,12 @@
 import { applyDecision } from './applyDecision';
 import { queueReport } from './queueReport';
 import { reportSchema } from '../../../models/reports';
-import { parseSnapshot } from '../shared/database';
-import { createWriteTrigger } from '../shared/trigger';
+import { requireDocument } from '../shared/database';
+import { createWriteTrigger, getLatestSnapshot } from '../shared/trigger';
 
 export const moderationFunctions = {
-  onReportWritten: createWriteTrigger(
-    'users/{memberId}/reports/{reportId}',
-    async ({ memberId }, { after }) => {
-      const report = parseSnapshot(after, reportSchema);
-      if (report) await queueReport(memberId, report);
-    },
+  onReportWritten: createWriteTrigger('users/{memberId}/reports/{reportId}', (_params, change) =>
+    queueReport(requireDocument(getLatestSnapshot(change), reportSchema)),
   ),
 
   onModerationEntryWritten: createWriteTrigger('moderationQueue/{entryId}', ({ entryId }) =>

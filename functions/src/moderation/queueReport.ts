@@ -2,7 +2,7 @@ import { type DocumentSnapshot, FieldValue } from 'firebase-admin/firestore';
 
 import { getTargetPath, TARGET_KINDS } from './targets';
 import { queryReportsOf } from '../../../models/queries';
-import { reportSchema, type ReportTarget } from '../../../models/reports';
+import { type ReportReason, reportSchema, type ReportTarget } from '../../../models/reports';
 import { buildQuery, getRef, hashParts, requireDocument, runTransaction } from '../shared/database';
 
 const REPORT_COUNT_TO_HIDE = 3;
@@ -20,6 +20,22 @@ async function canReport(
   return !recipientField || target.get(recipientField) === reporterId;
 }
 
+/** Returns the reason of each permitted report of `target` that was made after `decidedAt`. */
+async function listReasons(
+  report: ReportTarget,
+  target: DocumentSnapshot,
+  decidedAt: number,
+): Promise<ReportReason[]> {
+  const reasons: ReportReason[] = [];
+  for (const snapshot of (await buildQuery(queryReportsOf(report.targetId)).get()).docs) {
+    const candidate = requireDocument(snapshot, reportSchema);
+    if (getTargetPath(candidate) !== target.ref.path || candidate.createdAt <= decidedAt) continue;
+    const reporterRef = snapshot.ref.parent.parent;
+    if (reporterRef && (await canReport(reporterRef.id, candidate, target))) reasons.push(candidate.reason);
+  }
+  return reasons;
+}
+
 function buildQueueEntry({ targetType }: ReportTarget, target: DocumentSnapshot): Record<string, unknown> {
   const { authorField, textFields } = TARGET_KINDS[targetType];
   return {
@@ -35,22 +51,19 @@ function buildQueueEntry({ targetType }: ReportTarget, target: DocumentSnapshot)
 }
 
 /** Recounts the reports that no decision has retired, keeps a copy for editors, and hides public content at three. */
-export function queueReport(reporterId: string, report: ReportTarget): Promise<void> {
+export function queueReport(report: ReportTarget): Promise<void> {
   const targetPath = getTargetPath(report);
   return runTransaction(async (transaction) => {
     const entry = await transaction.get(getRef(`moderationQueue/${hashParts(targetPath)}`));
     const target = await transaction.get(getRef(targetPath));
-    if (!target.exists || !(await canReport(reporterId, report, target))) return;
+    if (!target.exists) return;
 
-    const decidedAt: number = entry.get('decidedAt')?.toMillis() ?? 0;
-    const reasons = (await buildQuery(queryReportsOf(report.targetId)).get()).docs
-      .map((snapshot) => requireDocument(snapshot, reportSchema))
-      .filter((other) => getTargetPath(other) === targetPath && other.createdAt > decidedAt)
-      .map(({ reason }) => reason);
-    if (reasons.length === 0) return;
+    const reasons = await listReasons(report, target, entry.get('decidedAt')?.toMillis() ?? 0);
+    const isOpen = entry.get('status') === 'open';
+    if (reasons.length === 0 && !isOpen) return;
 
     // The copy is made at the first report, so that the author cannot edit the evidence away.
-    const openingFields = entry.get('status') === 'open' ? {} : buildQueueEntry(report, target);
+    const openingFields = isOpen ? {} : buildQueueEntry(report, target);
     const shouldHide =
       TARGET_KINDS[report.targetType].isPublic &&
       reasons.length >= REPORT_COUNT_TO_HIDE &&

@@ -5,14 +5,18 @@ import type { QuerySpec } from '../../../models/querySpec';
 
 const MAX_CONCURRENT_WRITES = 50;
 
+export async function writeInChunks<T>(items: T[], write: (item: T) => Promise<unknown>): Promise<void> {
+  for (let start = 0; start < items.length; start += MAX_CONCURRENT_WRITES) {
+    await Promise.all(items.slice(start, start + MAX_CONCURRENT_WRITES).map((item) => write(item)));
+  }
+}
+
 export async function forEachMatch(
   spec: QuerySpec,
   write: (reference: DocumentReference) => Promise<unknown>,
 ): Promise<void> {
   const { docs } = await buildQuery(spec).select().get();
-  for (let start = 0; start < docs.length; start += MAX_CONCURRENT_WRITES) {
-    await Promise.all(docs.slice(start, start + MAX_CONCURRENT_WRITES).map(({ ref }) => write(ref)));
-  }
+  await writeInChunks(docs, ({ ref }) => write(ref));
 }
 
 export function deleteMatches(spec: QuerySpec): Promise<void> {

@@ -38,7 +38,8 @@ function parseInput<T>(schema: z.ZodType<T>, data: unknown): T {
   const result = schema.safeParse(data);
   if (result.success) return result.data;
   const [issue] = result.error.issues;
-  throw new AppError(getIssueErrorCode(issue ?? {}), issue?.path.at(-1)?.toString());
+  const field = issue?.path.findLast((key) => typeof key === 'string');
+  throw new AppError(getIssueErrorCode(issue ?? {}), field);
 }
 
 function createCallable<Name extends CallName, Caller>(

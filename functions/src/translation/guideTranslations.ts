@@ -14,7 +14,7 @@ async function translateGuide(guide: Guide, translateTexts: TranslateTexts): Pro
   );
   const results = await translateTexts(texts);
   const resultsByText = new Map(texts.map((text, index) => [text, results[index]]));
-  const getResult = (text: string): string => resultsByText.get(text) ?? '';
+  const getResult = (text: string): string => resultsByText.get(text) || text;
   return {
     title: getResult(guide.title),
     summary: getResult(guide.summary),
