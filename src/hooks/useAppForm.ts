@@ -8,6 +8,7 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import type { z } from 'zod';
 
 import { getIssueErrorCode } from '../../models/errors';
@@ -48,6 +49,7 @@ export function useAppForm<Input extends FieldValues, Output>({
   });
 
   async function submitValues(values: Output): Promise<void> {
+    Keyboard.dismiss();
     try {
       await onSubmit(values);
     } catch (error) {

@@ -4,6 +4,7 @@ import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFeedback } from './useFeedback';
+import { hasVoiceFor } from '../services/device/voices';
 
 interface ReadAloud {
   isSpeaking: boolean;
@@ -26,24 +27,31 @@ export function useReadAloud(): ReadAloud {
   }, []);
   useFocusEffect(useCallback(() => stopSpeaking, [stopSpeaking]));
 
+  function reportMissingVoice(run: number): void {
+    if (run !== runCountRef.current) return;
+    setIsSpeaking(false);
+    showToast(t('guides.noVoice'));
+  }
+
   function speakInOrder([text, ...remainingTexts]: string[], language: string, run: number): void {
     if (run !== runCountRef.current) return;
     setIsSpeaking(text !== undefined);
     if (text === undefined) return;
     Speech.speak(text, {
       language,
+      // The app's own audio session would follow the iOS silent switch.
+      useApplicationAudioSession: false,
       onDone: () => speakInOrder(remainingTexts, language, run),
-      onError() {
-        if (run !== runCountRef.current) return;
-        setIsSpeaking(false);
-        showToast(t('guides.noVoice'));
-      },
+      onError: () => reportMissingVoice(run),
     });
   }
 
-  return {
-    isSpeaking,
-    stopSpeaking,
-    startSpeaking: (texts, language) => speakInOrder(texts.filter(Boolean), language, runCountRef.current),
-  };
+  async function startSpeaking(texts: string[], language: string): Promise<void> {
+    const run = runCountRef.current;
+    setIsSpeaking(true);
+    if (await hasVoiceFor(language)) speakInOrder(texts.filter(Boolean), language, run);
+    else reportMissingVoice(run);
+  }
+
+  return { isSpeaking, startSpeaking, stopSpeaking };
 }

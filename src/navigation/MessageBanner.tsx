@@ -1,4 +1,5 @@
 import { type ReactNode, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -6,6 +7,7 @@ import { navigationRef } from './navigationRef';
 import type { InboxEntry } from '../../models/messaging';
 import { InboxSummary } from '../components/messaging/InboxSummary';
 import { Card } from '../components/ui/Card';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useInboxAlerts } from '../hooks/useInboxAlerts';
 import { createThemedStyles } from '../theme/themedStyles';
 import { SHADOW, SPACING } from '../theme/tokens';
@@ -24,6 +26,7 @@ export function MessageBanner(): ReactNode {
 }
 
 function NewestAlert({ alerts }: { alerts: InboxEntry[] }): ReactNode {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const [entry, setEntry] = useState<InboxEntry | null>(null);
@@ -35,6 +38,11 @@ function NewestAlert({ alerts }: { alerts: InboxEntry[] }): ReactNode {
     if (!newest.lastMessage?.isOwn && !isAlreadyOnScreen(newest)) setEntry(newest);
   }
 
+  useAnnouncement(
+    entry
+      ? `${entry.otherMember?.displayName}: ${t('inbox.unreadCount', { count: entry.unreadCount })}`
+      : undefined,
+  );
   useEffect(() => {
     if (!entry) return undefined;
     const timer = setTimeout(() => setEntry(null), BANNER_DURATION_MS);

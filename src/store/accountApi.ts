@@ -24,7 +24,6 @@ export const {
   useAddContactMethodMutation,
   useAddPasskeyMutation,
   useRemoveSignInMethodMutation,
-  useDeleteAccountMutation,
 } = api.injectEndpoints({
   endpoints: (build) => ({
     signInOptions: build.query(
@@ -64,6 +63,5 @@ export const {
           () => undefined,
         ),
     }),
-    deleteAccount: build.mutation(defineCall('deleteAccount')),
   }),
 });

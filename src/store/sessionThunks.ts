@@ -6,6 +6,7 @@ import { clearPersonalState, setPreferences } from './preferencesSlice';
 import { setProblem } from './problemSlice';
 import { getAnsweredFields } from '../../models/journey';
 import { endAuthSession } from '../services/firebase/auth';
+import { callFunction } from '../services/firebase/callFunction';
 import { clearCache } from '../services/storage/cache';
 
 export function selectCountry(countryCode: string): AppThunk {
@@ -54,6 +55,14 @@ export function expireSession(): AppThunk {
   return async (dispatch, getState) => {
     if (!getState().preferences.memberId) return;
     dispatch(setProblem('sessionEnded'));
+    await dispatch(endSession());
+  };
+}
+
+/** Not an RTK Query mutation: the account's listener can end the session first, which would abort one. */
+export function deleteAccount(shouldErasePosts: boolean): AppThunk {
+  return async (dispatch) => {
+    await callFunction('deleteAccount', { shouldErasePosts });
     await dispatch(endSession());
   };
 }

@@ -1,14 +1,13 @@
 import { DefaultTheme, type Theme } from '@react-navigation/native';
-import { configureFonts, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, type MD3Theme } from 'react-native-paper';
 
 import type { Palette } from './palette';
 import { FONT } from './tokens';
 
 /** Sets every colour role, because each one left out would show Paper's purple. */
-export function createPaperTheme(palette: Palette, isDark: boolean): MD3Theme {
+export function createPaperTheme(palette: Palette, isDark: boolean): Partial<MD3Theme> {
   const { card, field, foreground, tint } = palette;
   return {
-    ...MD3LightTheme,
     dark: isDark,
     roundness: 3,
     fonts: configureFonts({ config: { fontFamily: FONT.regular, fontWeight: '400', letterSpacing: 0 } }),

@@ -1,4 +1,5 @@
 import { existsSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 
 import { defineConfig } from '@playwright/test';
@@ -17,8 +18,8 @@ function findChromium(): string {
 export default defineConfig({
   outputDir: '../../test-results',
   reporter: 'list',
-  // The tests share one set of emulators.
-  workers: 1,
+  workers: Math.min(3, availableParallelism()),
+  fullyParallel: true,
   retries: 0,
   forbidOnly: true,
   timeout: 120_000,

@@ -3,7 +3,7 @@ import { setStringAsync } from 'expo-clipboard';
 import { openBrowserAsync } from 'expo-web-browser';
 import { Linking, Share } from 'react-native';
 
-import { finishUtterances } from './support/device/speech';
+import { finishUtterances, getAvailableVoicesAsync } from './support/device/speech';
 import { database } from './support/firebase/database';
 import { GUIDE, STEP } from './support/fixtures/content';
 import { openRoute, pressButton, renderApp } from './support/renderApp';
@@ -102,14 +102,23 @@ describe('read aloud', () => {
   });
 });
 
+it('says so when the device has no voice for the language of a guide', async () => {
+  jest.mocked(getAvailableVoicesAsync).mockResolvedValueOnce([{ language: 'de-DE' }]);
+  await openGuide();
+  await pressButton(texts.guides.readAloud);
+  expect(screen.getByText(texts.guides.noVoice)).toBeOnTheScreen();
+});
+
 describe('sharing', () => {
   const guideUrl = `firstfoot://guides/DE/${GUIDE.id}`;
 
-  it("hands a guide's title, summary and link to the share sheet", async () => {
+  it("hands a guide's title, summary, source and link to the share sheet", async () => {
     jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
     await openGuide();
     await pressButton(texts.common.share);
-    expect(Share.share).toHaveBeenCalledWith({ message: `${GUIDE.title}\n${GUIDE.summary}\n${guideUrl}` });
+    expect(Share.share).toHaveBeenCalledWith({
+      message: `${GUIDE.title}\n${GUIDE.summary}\n${GUIDE.sources[0].url}\n${guideUrl}`,
+    });
   });
 
   it('opens the shared link on a device that has chosen no country', async () => {

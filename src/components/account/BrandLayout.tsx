@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { RADIUS, SPACING } from '../../theme/tokens';
+import { KeyboardSafeView } from '../layout/KeyboardSafeView';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Logo } from '../ui/Logo';
@@ -19,7 +20,7 @@ export function BrandLayout({
 }): ReactNode {
   const { t } = useTranslation();
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+    <KeyboardSafeView>
       <SafeAreaView style={styles.fill}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           <Row>{topControl}</Row>
@@ -37,7 +38,7 @@ export function BrandLayout({
           </Column>
         </ScrollView>
       </SafeAreaView>
-    </KeyboardAvoidingView>
+    </KeyboardSafeView>
   );
 }
 

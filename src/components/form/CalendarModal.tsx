@@ -1,12 +1,18 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ar, DatePickerModal, de, enGB, es, fr, registerTranslation, ukUA } from 'react-native-paper-dates';
+import { StyleSheet } from 'react-native';
+import { ar, Calendar, de, enGB, es, fr, registerTranslation, ukUA } from 'react-native-paper-dates';
 
 import { toCalendarDate, toLocalDate } from '../../../models/dates';
 import { INTERFACE_LANGUAGES, LANGUAGE_INFO } from '../../../models/languages';
 import type { CalendarDate } from '../../../models/primitives';
-import { useLanguage } from '../../hooks/useLanguage';
+import { useFormatter, useLanguage } from '../../hooks/useLanguage';
+import { SPACING } from '../../theme/tokens';
+import { Overlay } from '../overlay/Overlay';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
 import { DirectionView } from '../ui/DirectionView';
+import { Row } from '../ui/Stack';
 
 const PICKER_TRANSLATIONS = { en: enGB, es, fr, de, uk: ukUA, ar };
 for (const language of INTERFACE_LANGUAGES) {
@@ -15,12 +21,13 @@ for (const language of INTERFACE_LANGUAGES) {
 
 export interface DateSelection {
   start: CalendarDate | null;
-  end?: CalendarDate | null;
+  end: CalendarDate | null;
 }
 
 interface CalendarModalProps {
-  /** A selection with an `end`, even a `null` one, picks a range. */
-  selection: DateSelection;
+  title: string;
+  isRange: boolean;
+  initialSelection: DateSelection;
   earliestDate?: CalendarDate;
   onConfirm(selection: DateSelection): void;
   onClose(): void;
@@ -30,47 +37,69 @@ const toPickerDate = (date?: CalendarDate | null): Date | undefined => (date ? t
 const fromPickerDate = (date?: Date): CalendarDate | null => (date ? toCalendarDate(date) : null);
 
 export function CalendarModal({
-  selection,
+  title,
+  isRange,
+  initialSelection,
   earliestDate,
   onConfirm,
   onClose,
 }: CalendarModalProps): ReactNode {
   const { t } = useTranslation();
+  const { formatDate } = useFormatter();
+  const [selection, setSelection] = useState(initialSelection);
+  const selectionText = [selection.start, selection.end]
+    .flatMap((date) => (date ? formatDate(date) : []))
+    .join(' – ');
   const sharedProps = {
-    visible: true,
     locale: LANGUAGE_INFO[useLanguage()].locale,
-    saveLabel: t('common.done'),
     validRange: { startDate: toPickerDate(earliestDate) },
     startWeekOnMonday: true,
-    // The field itself takes typed dates.
-    allowEditing: false,
-    onDismiss: onClose,
   };
 
-  function confirmSelection(start?: Date, end?: Date): void {
-    onClose();
-    onConfirm({ start: fromPickerDate(start), end: fromPickerDate(end) });
-  }
-
   return (
-    // The picker's month pager works only left to right.
-    <DirectionView direction="ltr" style={{ position: 'absolute' }}>
-      {selection.end === undefined ? (
-        <DatePickerModal
-          {...sharedProps}
-          mode="single"
-          date={toPickerDate(selection.start)}
-          onConfirm={({ date }) => confirmSelection(date)}
-        />
-      ) : (
-        <DatePickerModal
-          {...sharedProps}
-          mode="range"
-          startDate={toPickerDate(selection.start)}
-          endDate={toPickerDate(selection.end)}
-          onConfirm={({ startDate, endDate }) => confirmSelection(startDate, endDate)}
-        />
-      )}
-    </DirectionView>
+    <Overlay label={title} onDismiss={onClose} style={styles.card}>
+      <AppText role="heading" variant="title" style={styles.inset}>
+        {selectionText || title}
+      </AppText>
+      {/* The library's month pager works only left to right. */}
+      <DirectionView direction="ltr" style={styles.calendar}>
+        {isRange ? (
+          <Calendar
+            {...sharedProps}
+            mode="range"
+            startDate={toPickerDate(selection.start)}
+            endDate={toPickerDate(selection.end)}
+            onChange={({ startDate, endDate }) =>
+              setSelection({ start: fromPickerDate(startDate), end: fromPickerDate(endDate) })
+            }
+          />
+        ) : (
+          <Calendar
+            {...sharedProps}
+            mode="single"
+            date={toPickerDate(selection.start)}
+            onChange={({ date }) => setSelection({ start: fromPickerDate(date), end: null })}
+          />
+        )}
+      </DirectionView>
+      <Row isWrapping style={styles.inset}>
+        <Button label={t('common.cancel')} variant="text" isGrowing onPress={onClose} />
+        <Button label={t('common.done')} isGrowing onPress={() => onConfirm(selection)} />
+      </Row>
+    </Overlay>
   );
 }
+
+const styles = StyleSheet.create({
+  // Seven days of 44 points need nearly the whole width of a small phone.
+  card: {
+    flex: 1,
+    width: '97%',
+    maxWidth: 366,
+    maxHeight: 560,
+    gap: SPACING.sm,
+    paddingVertical: SPACING.lg,
+  },
+  inset: { marginHorizontal: SPACING.lg },
+  calendar: { flex: 1, overflow: 'hidden' },
+});

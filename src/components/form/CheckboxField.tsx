@@ -3,8 +3,8 @@ import { type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { FieldProps } from './FieldFrame';
-import { AppText } from '../ui/AppText';
 import { Checkbox } from '../ui/Checkbox';
+import { ErrorText } from '../ui/ErrorText';
 import { Column } from '../ui/Stack';
 
 export function CheckboxField<Input extends FieldValues, Output>({
@@ -17,11 +17,7 @@ export function CheckboxField<Input extends FieldValues, Output>({
   return (
     <Column gap="none">
       <Checkbox label={label} isChecked={field.value} onChange={field.onChange} />
-      {fieldState.error && (
-        <AppText role="alert" variant="detail" color="danger">
-          {t('form.mustConfirm')}
-        </AppText>
-      )}
+      {fieldState.error && <ErrorText text={t('form.mustConfirm')} />}
     </Column>
   );
 }

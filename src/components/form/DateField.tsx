@@ -37,6 +37,7 @@ export function DateField<Input extends FieldValues, Output>({
   const date = name === startField.name ? start : end;
 
   function applySelection(selection: DateSelection): void {
+    setIsCalendarOpen(false);
     startField.onChange(selection.start ?? '');
     if (range) endField.onChange(selection.end ?? '');
   }
@@ -60,7 +61,9 @@ export function DateField<Input extends FieldValues, Output>({
       />
       {isCalendarOpen && (
         <CalendarModal
-          selection={range ? { start, end } : { start }}
+          title={fieldProps.label}
+          isRange={range !== undefined}
+          initialSelection={{ start, end: range ? end : null }}
           earliestDate={earliestDate}
           onConfirm={applySelection}
           onClose={() => setIsCalendarOpen(false)}

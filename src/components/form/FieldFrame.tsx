@@ -4,6 +4,7 @@ import type { Control, FieldValues, Path } from 'react-hook-form';
 import { createThemedStyles } from '../../theme/themedStyles';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
+import { ErrorText } from '../ui/ErrorText';
 import { Column, Row } from '../ui/Stack';
 
 /** The props that tie a field to its form. */
@@ -24,21 +25,20 @@ interface FieldFrameProps {
 
 /** Puts a label above a control, and its hint or error below. */
 export function FieldFrame({ label, hint, error, counter, children }: FieldFrameProps): ReactNode {
-  const note = error ?? hint;
   return (
     <Column gap="xs">
       <AppText variant="label">{label}</AppText>
       {children}
-      {note || counter ? (
+      {error || hint || counter ? (
         <Row isTopAligned>
           <Column isFlexible>
-            <AppText
-              role={error ? 'alert' : undefined}
-              variant="detail"
-              color={error ? 'danger' : 'secondary'}
-            >
-              {note}
-            </AppText>
+            {error ? (
+              <ErrorText text={error} />
+            ) : (
+              <AppText variant="detail" color="secondary">
+                {hint}
+              </AppText>
+            )}
           </Column>
           <AppText variant="detail" color="secondary" direction="ltr">
             {counter}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { type ErrorCode, isConnectionError, isRetryable } from '../../../models/errors';
 import type { AppForm } from '../../hooks/useAppForm';
+import { reconnectFirestore } from '../../services/firebase/reconnect';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 
@@ -26,6 +27,12 @@ export function SubmitButton<Input extends FieldValues, Output>({
   const customText = error && isConnectionError(error) ? offlineText : undefined;
   const errorText = customText ?? errors.root?.message;
   const offersRetry = error && isRetryable(error) && !customText;
+
+  function handlePress(): void {
+    if (error && isConnectionError(error)) void reconnectFirestore();
+    form.submit();
+  }
+
   return (
     <>
       {errorText && !isSubmitting ? (
@@ -34,7 +41,7 @@ export function SubmitButton<Input extends FieldValues, Output>({
       <Button
         label={offersRetry ? t('common.retry') : label}
         isLoading={isSubmitting}
-        onPress={form.submit}
+        onPress={handlePress}
       />
     </>
   );

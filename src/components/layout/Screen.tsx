@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { ActionBar } from './ActionBar';
 import { BackButton } from './BackButton';
 import { HeaderPanel } from './HeaderPanel';
+import { KeyboardSafeView } from './KeyboardSafeView';
 import { MIN_TOUCH_SIZE } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Column, Row } from '../ui/Stack';
@@ -28,8 +29,7 @@ export function Screen({
   children,
 }: ScreenProps): ReactNode {
   return (
-    // Android draws edge to edge and does not resize the window, so both platforms need the padding.
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardSafeView hasActionBar={Boolean(footer)}>
       <HeaderPanel>
         <Row gap="md" style={styles.titleRow}>
           {!isTab && <BackButton />}
@@ -44,11 +44,10 @@ export function Screen({
       </HeaderPanel>
       {children}
       {footer ? <ActionBar>{footer}</ActionBar> : null}
-    </KeyboardAvoidingView>
+    </KeyboardSafeView>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1 },
   titleRow: { minHeight: MIN_TOUCH_SIZE },
 });

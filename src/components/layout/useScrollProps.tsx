@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { RefreshControl, type ScrollViewProps } from 'react-native';
+import { Platform, RefreshControl, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { QueryState } from '../../hooks/queryState';
@@ -26,6 +26,8 @@ export function useScrollProps(query?: QueryState<unknown>): ScrollViewProps {
     // A keyboard user needs to reach a region in order to scroll it.
     tabIndex: 0,
     keyboardShouldPersistTaps: 'handled',
+    // The number pads of iOS have no key that closes them.
+    keyboardDismissMode: Platform.OS === 'ios' ? 'on-drag' : 'none',
     contentContainerStyle: { gap: SPACING.md, padding: SPACING.lg, paddingBottom: bottom + 2 * SPACING.lg },
     refreshControl: query && (
       <RefreshControl

@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 
 import { useMemberAction } from '../../hooks/useMemberAction';
 import { discardOutboxEntry, retryOutboxEntry } from '../../store/outboxThunks';
-import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
+import { ErrorText } from '../ui/ErrorText';
 import { Row } from '../ui/Stack';
 
 export function FailedMessageActions({ outboxSequence }: { outboxSequence: number }): ReactNode {
@@ -13,9 +13,7 @@ export function FailedMessageActions({ outboxSequence }: { outboxSequence: numbe
   const runAsMember = useMemberAction('general');
   return (
     <Row isWrapping style={styles.row}>
-      <AppText role="alert" variant="label" color="danger">
-        {t('chat.statuses.failed')}
-      </AppText>
+      <ErrorText text={t('chat.statuses.failed')} />
       <Button
         label={t('common.retry')}
         variant="tonal"

@@ -10,7 +10,13 @@ import { ContentText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { IconLine } from '../ui/IconLine';
 
-export function GuideAttachment({ guideId }: { guideId: string }): ReactNode {
+export function GuideAttachment({
+  guideId,
+  onLongPress,
+}: {
+  guideId: string;
+  onLongPress?(): void;
+}): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
@@ -20,7 +26,7 @@ export function GuideAttachment({ guideId }: { guideId: string }): ReactNode {
     : undefined;
   const waitingText = t(error ? 'states.loadFailed' : 'common.loading');
   return (
-    <Card testID="shared-guide" onPress={openGuide} style={styles.card}>
+    <Card testID="shared-guide" onPress={openGuide} onLongPress={onLongPress} style={styles.card}>
       <IconLine icon="menu-book" color="primary" text={t('chat.kinds.guide')} />
       <ContentText variant="subtitle">
         {guide?.title ?? (guide === null ? t('states.goneTitle') : waitingText)}

@@ -56,8 +56,10 @@ export function MessageBubble({
       ) : (
         <>
           {message.replyToId && <MessageQuote messageId={message.replyToId} loadedMessage={quotedMessage} />}
-          {message.thumbnail && <PhotoAttachment messageId={message.id} thumbnail={message.thumbnail} />}
-          {message.guideId && <GuideAttachment guideId={message.guideId} />}
+          {message.thumbnail && (
+            <PhotoAttachment messageId={message.id} thumbnail={message.thumbnail} onLongPress={onLongPress} />
+          )}
+          {message.guideId && <GuideAttachment guideId={message.guideId} onLongPress={onLongPress} />}
           {message.text ? <LinkedText text={message.text} color={isOwn ? 'onGradient' : 'text'} /> : null}
         </>
       )}

@@ -16,7 +16,6 @@ import {
   type IMessage,
   Message as GiftedMessage,
 } from 'react-native-gifted-chat';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useChat } from './ChatContext';
 import { ChatDivider } from './ChatDivider';
@@ -25,6 +24,7 @@ import type { DisplayedMessage } from '../../../models/messaging';
 import { useFormatter } from '../../hooks/useLanguage';
 import { useMemberId } from '../../hooks/useSession';
 import { SPACING } from '../../theme/tokens';
+import { useActionBarInset } from '../layout/KeyboardSafeView';
 import { IconCircle } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 
@@ -76,7 +76,7 @@ export function MessageList({
   const { t } = useTranslation();
   const { formatDay } = useFormatter();
   const { startReply } = useChat();
-  const { bottom } = useSafeAreaInsets();
+  const actionBarInset = useActionBarInset();
   const listRef = useRef<ListRef['current']>(null);
   const [listTop, setListTop] = useState(0);
   const [isScrolledBack, setIsScrolledBack] = useState(false);
@@ -90,8 +90,7 @@ export function MessageList({
         messages={items}
         user={{ _id: useMemberId() }}
         messagesContainerRef={listRef as ListRef}
-        // The keyboard covers the footer's bottom inset, so that part needs no room.
-        keyboardAvoidingViewProps={{ keyboardVerticalOffset: listTop - Math.max(bottom - SPACING.md, 0) }}
+        keyboardAvoidingViewProps={{ keyboardVerticalOffset: listTop - actionBarInset }}
         isDayAnimationEnabled={false}
         renderAvatar={null}
         renderFooter={() => null}

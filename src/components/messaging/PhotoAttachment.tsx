@@ -8,19 +8,23 @@ import { PhotoViewer } from '../overlay/PhotoViewer';
 import { Photo } from '../ui/Photo';
 import { Touchable } from '../ui/Touchable';
 
-export function PhotoAttachment({
-  messageId,
-  thumbnail,
-}: {
+interface PhotoAttachmentProps {
   messageId: string;
   thumbnail: string;
-}): ReactNode {
+  onLongPress?(): void;
+}
+
+export function PhotoAttachment({ messageId, thumbnail, onLongPress }: PhotoAttachmentProps): ReactNode {
   const { t } = useTranslation();
   const [isViewerOpen, setIsViewerOpen] = useState(false);
   const path = `conversations/${useChat().conversationId}/photos/${messageId}`;
   return (
     <>
-      <Touchable aria-label={t('common.openPhoto')} onPress={() => setIsViewerOpen(true)}>
+      <Touchable
+        onLongPress={onLongPress}
+        aria-label={t('common.openPhoto')}
+        onPress={() => setIsViewerOpen(true)}
+      >
         <Photo base64={thumbnail} style={styles.thumbnail} />
       </Touchable>
       {isViewerOpen && (

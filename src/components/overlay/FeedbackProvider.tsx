@@ -1,5 +1,5 @@
 import { type ReactNode, useMemo, useState } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { AccessibilityInfo, Keyboard, Platform, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
 import { ActionDialog } from './ActionDialog';
@@ -28,22 +28,21 @@ export function FeedbackProvider({ children }: { children: ReactNode }): ReactNo
 
   const feedback = useMemo((): Feedback => {
     function showToast(text: string, action?: DialogAction): void {
+      // The keyboard would cover the toast.
+      Keyboard.dismiss();
+      // Android announces the Snackbar by itself.
+      if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(text);
       setToast((previous) => ({ key: (previous?.key ?? 0) + 1, text, action }));
     }
     return {
       showToast,
-      showDialog(options) {
-        Keyboard.dismiss();
-        setDialog(options);
-      },
+      showDialog: setDialog,
       async runWithFeedback(task, successText) {
         try {
           await task;
           if (successText) showToast(successText);
           return true;
         } catch (error) {
-          // The keyboard would cover the toast.
-          Keyboard.dismiss();
           showToast(getErrorText(error));
           return false;
         }

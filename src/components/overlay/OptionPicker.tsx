@@ -51,7 +51,7 @@ export function OptionPicker(props: OptionPickerProps): ReactNode {
   }
 
   return (
-    <Overlay label={title} position="top" onDismiss={onClose} style={styles.card}>
+    <Overlay label={title} onDismiss={onClose} style={styles.card}>
       <Column gap="md" isFlexible style={styles.content}>
         <AppText role="heading" variant="title">
           {title}

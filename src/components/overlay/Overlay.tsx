@@ -1,48 +1,60 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
-import { Modal } from 'react-native-paper';
+import { type ReactNode, useEffect } from 'react';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Pressable,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { OverlayHost, type OverlayHostProps } from './OverlayHost';
+import { LANGUAGE_INFO } from '../../../models/languages';
+import { useLanguage } from '../../hooks/useLanguage';
 import { createThemedStyles } from '../../theme/themedStyles';
-import { RADIUS, SPACING } from '../../theme/tokens';
+import { RADIUS } from '../../theme/tokens';
+import { DirectionView } from '../ui/DirectionView';
 
-interface OverlayProps extends OverlayHostProps {
-  /** `top` leaves room for the keyboard. */
-  position?: 'center' | 'top';
-  style?: StyleProp<ViewStyle>;
-}
-
-/** A card over the screen. A tap outside it and Android's Back both dismiss it. */
-export function Overlay({ position = 'center', style, children, ...hostProps }: OverlayProps): ReactNode {
-  const { t } = useTranslation();
-  const { card } = useStyles();
+/** A card over the screen. Paper's Modal is not used, because on iOS it gives a flexible card no height. */
+export function Overlay({
+  style,
+  children,
+  ...hostProps
+}: OverlayHostProps & { style?: StyleProp<ViewStyle> }): ReactNode {
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  const { direction } = LANGUAGE_INFO[useLanguage()];
+  useEffect(() => Keyboard.dismiss(), []);
   return (
     <OverlayHost {...hostProps}>
-      <Modal
-        visible
-        onDismiss={hostProps.onDismiss}
-        overlayAccessibilityLabel={t('common.dismiss')}
-        style={positions[position]}
-        contentContainerStyle={[card, style]}
-      >
-        {children}
-      </Modal>
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <DirectionView
+          direction={direction}
+          style={[styles.centered, { marginTop: top, marginBottom: bottom }]}
+        >
+          {/* Every card has its own close button, so the backdrop serves only touch. */}
+          <Pressable
+            accessible={false}
+            tabIndex={-1}
+            onPress={hostProps.onDismiss}
+            style={StyleSheet.absoluteFill}
+          />
+          <View style={[styles.card, style]}>{children}</View>
+        </DirectionView>
+      </KeyboardAvoidingView>
     </OverlayHost>
   );
 }
 
-const positions = StyleSheet.create({
-  center: { justifyContent: 'center' },
-  top: { justifyContent: 'flex-start', paddingTop: SPACING.xxl },
-});
-
 const useStyles = createThemedStyles((palette) => ({
+  scrim: { flex: 1, backgroundColor: palette.scrim },
+  centered: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   card: {
-    alignSelf: 'center',
     width: '90%',
     maxWidth: 440,
-    maxHeight: '90%',
+    maxHeight: '92%',
     borderRadius: RADIUS.chip,
     backgroundColor: palette.card,
   },

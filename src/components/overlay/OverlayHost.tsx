@@ -1,6 +1,5 @@
-// Unlike a native modal, a portal lets iOS open the browser or the photo picker while a dialog is closing.
 import type { ReactNode } from 'react';
-import { Portal } from 'react-native-paper';
+import { Modal } from 'react-native';
 
 export interface OverlayHostProps {
   label: string;
@@ -8,6 +7,17 @@ export interface OverlayHostProps {
   children: ReactNode;
 }
 
-export function OverlayHost({ children }: OverlayHostProps): ReactNode {
-  return <Portal>{children}</Portal>;
+/** A modal keeps screen readers and the keyboard inside it, and closes on Android's Back and on Escape. */
+export function OverlayHost({ label, onDismiss, children }: OverlayHostProps): ReactNode {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onDismiss}
+    >
+      {children}
+    </Modal>
+  );
 }

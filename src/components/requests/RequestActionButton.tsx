@@ -1,15 +1,14 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { isRetryable } from '../../../models/errors';
 import { useFeedback } from '../../hooks/useFeedback';
-import { toErrorInfo } from '../../services/firebase/toErrorInfo';
+import { useRetryableAction } from '../../hooks/useRetryableAction';
 import { Button } from '../ui/Button';
 
 export const REQUEST_ACTION_KINDS = ['withdraw', 'cancel', 'decline', 'accept', 'confirm'] as const;
 export type RequestActionKind = (typeof REQUEST_ACTION_KINDS)[number];
 
-/** Asks first when the action ends the request, and offers Retry after a failure that may pass. */
+/** Asks first when the action ends the request. */
 export function RequestActionButton({
   kind,
   perform,
@@ -19,18 +18,9 @@ export function RequestActionButton({
 }): ReactNode {
   const { t } = useTranslation();
   const { showDialog } = useFeedback();
-  const [isRunning, setIsRunning] = useState(false);
+  const { isRunning, runAction } = useRetryableAction(perform);
   const label = t(`requests.actions.${kind}`);
   const endsRequest = kind !== 'accept' && kind !== 'confirm';
-
-  async function runAction(): Promise<void> {
-    setIsRunning(true);
-    const error = await perform().then(() => null, toErrorInfo);
-    setIsRunning(false);
-    if (!error) return;
-    const actions = isRetryable(error) ? [{ label: t('common.retry'), onPress: runAction }] : [];
-    showDialog({ title: t('requests.failedTitle'), message: t(`errors.${error.code}`), actions });
-  }
 
   function confirmAction(): void {
     showDialog({

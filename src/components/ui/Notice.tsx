@@ -5,6 +5,7 @@ import { AppText, ContentText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Stack';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { Tone } from '../../theme/palette';
 import { usePalette } from '../../theme/themedStyles';
 import { RADIUS, SPACING } from '../../theme/tokens';
@@ -28,6 +29,7 @@ export function Notice({
   action,
 }: NoticeProps): ReactNode {
   const backgroundColor = usePalette().tint[tone];
+  useAnnouncement(isAlert ? text : undefined);
   return (
     <Row
       role={isAlert ? 'alert' : undefined}

@@ -7,36 +7,30 @@ import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { SectionCard } from '../../components/ui/Card';
 import { Checkbox } from '../../components/ui/Checkbox';
-import { Notice } from '../../components/ui/Notice';
-import { useErrorText } from '../../hooks/useErrorText';
 import { useFeedback } from '../../hooks/useFeedback';
+import { useRetryableAction } from '../../hooks/useRetryableAction';
 import { useUnsentWarning } from '../../hooks/useUnsentWarning';
 import type { ScreenProps } from '../../navigation/types';
-import { useDeleteAccountMutation } from '../../store/accountApi';
 import { useAppDispatch } from '../../store/hooks';
-import { endSession } from '../../store/sessionThunks';
+import { deleteAccount } from '../../store/sessionThunks';
 
 export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const getErrorText = useErrorText();
   const { showDialog, showToast } = useFeedback();
   const unsentWarning = useUnsentWarning();
-  const [deleteAccount, { isLoading, error }] = useDeleteAccountMutation();
   const [shouldErasePosts, setShouldErasePosts] = useState(false);
-
-  async function deleteAndSignOut(): Promise<void> {
-    if ((await deleteAccount({ shouldErasePosts })).error) return;
+  const { isRunning, runAction } = useRetryableAction(async () => {
+    await dispatch(deleteAccount(shouldErasePosts));
     navigation.popToTop();
-    await dispatch(endSession());
     showToast(t('deletion.done'));
-  }
+  });
 
   function confirmDeletion(): void {
     showDialog({
       title: t('deletion.confirmTitle'),
       message: unsentWarning + t('deletion.confirmMessage'),
-      actions: [{ label: t('deletion.confirm'), isDestructive: true, onPress: deleteAndSignOut }],
+      actions: [{ label: t('deletion.confirm'), isDestructive: true, onPress: runAction }],
     });
   }
 
@@ -44,15 +38,12 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
     <Screen
       title={t('deletion.title')}
       footer={
-        <>
-          {error && <Notice isAlert tone="danger" icon="error-outline" text={getErrorText(error)} />}
-          <Button
-            label={t('deletion.title')}
-            variant="danger"
-            isLoading={isLoading}
-            onPress={confirmDeletion}
-          />
-        </>
+        <Button
+          label={t('deletion.title')}
+          variant="danger"
+          isLoading={isRunning}
+          onPress={confirmDeletion}
+        />
       }
     >
       <ScrollContent>

@@ -67,7 +67,9 @@ function GuideDetail({ guide, pack }: { guide: Guide; pack: CountryPack }): Reac
   }
 
   function shareGuide(): void {
-    shareText(`${guide.title}\n${guide.summary}\n${createURL(`guides/${guide.countryCode}/${guide.id}`)}`);
+    // The app link opens only where Firstfoot is installed, so the official page goes with it.
+    const links = [guide.sources[0]?.url, createURL(`guides/${guide.countryCode}/${guide.id}`)];
+    shareText([guide.title, guide.summary, ...links].filter(Boolean).join('\n'));
   }
 
   return (

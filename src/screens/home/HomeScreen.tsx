@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { HomeHeader } from '../../components/home/HomeHeader';
 import { HomeOverview } from '../../components/home/HomeOverview';
+import { KeyboardSafeView } from '../../components/layout/KeyboardSafeView';
 import { createLazyComponent } from '../../components/layout/lazyComponent';
 import { QueryContent } from '../../components/layout/ScrollContent';
 import { SearchField } from '../../components/ui/SearchField';
@@ -22,7 +23,7 @@ export function HomeScreen(): ReactNode {
   const isSearching = searchText.trim() !== '';
   useHardwareBack(isSearching, () => setSearchText(''));
   return (
-    <>
+    <KeyboardSafeView>
       <HomeHeader countryCode={countryCode} flagSvg={query.currentData?.country.flagSvg ?? null}>
         <SearchField placeholder={t('search.placeholder')} value={searchText} onChange={setSearchText} />
       </HomeHeader>
@@ -32,6 +33,6 @@ export function HomeScreen(): ReactNode {
           isSearching ? <SearchResults pack={pack} searchText={searchText} /> : <HomeOverview pack={pack} />
         }
       </QueryContent>
-    </>
+    </KeyboardSafeView>
   );
 }

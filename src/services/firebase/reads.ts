@@ -2,6 +2,7 @@ import { doc, getDocFromServer, getDocsFromServer, limit, startAfter, Timestamp 
 import { z } from 'zod';
 
 import { getBackend } from './backend';
+import { reconnectUnlessRecent } from './reconnect';
 import { buildQuery, parseSnapshot, parseSnapshots } from './snapshots';
 import { toErrorInfo } from './toErrorInfo';
 import { withTimeout } from './withTimeout';
@@ -24,8 +25,21 @@ export interface Page<T> {
   nextCursor: Cursor | null;
 }
 
+/** While the SDK waits out its backoff it fails reads without trying, so such a failure gets one real attempt. */
+function readFromServer<T>(read: () => Promise<T>, timeoutMs?: number): Promise<T> {
+  const result = read().catch(async (error: unknown) => {
+    if (toErrorInfo(error).code !== 'offline') throw error;
+    await reconnectUnlessRecent();
+    return read();
+  });
+  return withTimeout(result, timeoutMs);
+}
+
 export async function fetchDocument<T>(path: string, schema: z.ZodType<T>): Promise<T | null> {
-  return parseSnapshot(await withTimeout(getDocFromServer(doc(getBackend().firestore, path))), schema);
+  return parseSnapshot(
+    await readFromServer(() => getDocFromServer(doc(getBackend().firestore, path))),
+    schema,
+  );
 }
 
 /** The rules refuse to read hidden and unpublished documents. To a reader, those are simply gone. */
@@ -37,7 +51,10 @@ export function fetchVisibleDocument<T>(path: string, schema: z.ZodType<T>): Pro
 }
 
 export async function fetchDocuments<T>(spec: QuerySpec, schema: z.ZodType<T>): Promise<T[]> {
-  const { docs } = await withTimeout(getDocsFromServer(buildQuery(spec)), WHOLE_COLLECTION_TIMEOUT_MS);
+  const { docs } = await readFromServer(
+    () => getDocsFromServer(buildQuery(spec)),
+    WHOLE_COLLECTION_TIMEOUT_MS,
+  );
   return parseSnapshots(docs, schema);
 }
 
@@ -50,7 +67,7 @@ export async function fetchPage<T>(
   const cursorValue =
     typeof cursor?.value === 'object' ? Timestamp.fromMillis(cursor.value.millis) : cursor?.value;
   const start = cursor ? [startAfter(cursorValue, cursor.id)] : [];
-  const { docs } = await withTimeout(getDocsFromServer(buildQuery(spec, ...start, limit(pageSize))));
+  const { docs } = await readFromServer(() => getDocsFromServer(buildQuery(spec, ...start, limit(pageSize))));
 
   const items = parseSnapshots(docs, schema);
   const lastDocument = docs[pageSize - 1];

@@ -2,15 +2,22 @@ import { disableNetwork, enableNetwork } from 'firebase/firestore';
 
 import { getBackend } from './backend';
 
-let pendingReconnect: Promise<void> | null = null;
+const SHARED_RECONNECT_WINDOW_MS = 2000;
+
+let lastReconnect = { startedAt: 0, completion: Promise.resolve() };
 
 /** Restarts Firestore's streams. After an outage the SDK would otherwise back off for up to a minute. */
 export function reconnectFirestore(): Promise<void> {
   const { firestore } = getBackend();
-  pendingReconnect ??= disableNetwork(firestore)
-    .then(() => enableNetwork(firestore))
-    .finally(() => {
-      pendingReconnect = null;
-    });
-  return pendingReconnect;
+  lastReconnect = {
+    startedAt: Date.now(),
+    completion: disableNetwork(firestore).then(() => enableNetwork(firestore)),
+  };
+  return lastReconnect.completion;
+}
+
+/** Reads that fail together share one reconnect, because a second one would fail their retries. */
+export function reconnectUnlessRecent(): Promise<void> {
+  const isRecent = Date.now() - lastReconnect.startedAt < SHARED_RECONNECT_WINDOW_MS;
+  return isRecent ? lastReconnect.completion : reconnectFirestore();
 }

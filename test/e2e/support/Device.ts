@@ -40,6 +40,14 @@ export class Device {
     return this.findRole('textbox', label);
   }
 
+  /** Follows a deep link inside the running app, which is much quicker than loading the page again. */
+  async openPath(path: string) {
+    await this.page.evaluate((url) => {
+      history.pushState(null, '', url);
+      dispatchEvent(new PopStateEvent('popstate'));
+    }, path);
+  }
+
   async tapButton(name: string | RegExp, scope: Page | Locator = this.page) {
     await scope.getByRole('button', { name, exact: true }).click();
   }

@@ -34,16 +34,19 @@ export function findSmallTargets(page: Page): Promise<string[]> {
 
 /** A browser has no system text size, so this scales text as a phone would: not icons, and tab labels by 1.3. */
 export async function doubleTextSize(page: Page) {
-  await page.locator(`:is([dir=auto], input, textarea)${SHOWN}:not([role=img] *)`).evaluateAll((elements) => {
-    const sizes = elements.map((element) => {
-      const { fontSize, lineHeight } = getComputedStyle(element);
-      return { element, fontSize, lineHeight, scale: element.closest('[data-testid=tab-bar]') ? 1.3 : 2 };
+  await page
+    .locator(`:is([dir=auto], input, textarea)${SHOWN}:not([role=img] *, [data-scaled])`)
+    .evaluateAll((elements) => {
+      const sizes = elements.map((element) => {
+        const { fontSize, lineHeight } = getComputedStyle(element);
+        return { element, fontSize, lineHeight, scale: element.closest('[data-testid=tab-bar]') ? 1.3 : 2 };
+      });
+      for (const { element, fontSize, lineHeight, scale } of sizes) {
+        element.setAttribute('data-scaled', '');
+        element.style.fontSize = `${parseFloat(fontSize) * scale}px`;
+        element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
+      }
     });
-    for (const { element, fontSize, lineHeight, scale } of sizes) {
-      element.style.fontSize = `${parseFloat(fontSize) * scale}px`;
-      element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
-    }
-  });
 }
 
 /** Text that leaves the screen or overflows its box. Previews that end in an ellipsis and scrolling rows are exempt. */

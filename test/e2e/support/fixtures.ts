@@ -1,8 +1,8 @@
-import { test as base, type BrowserContext, type BrowserContextOptions, expect } from '@playwright/test';
+import { type BrowserContext, type BrowserContextOptions, expect, test as base } from '@playwright/test';
 
-import { APP_ORIGIN } from '../../../dev/emulatorConfig';
 import { Device, isBackendUrl } from './Device';
 import { firestore, type Member } from './records';
+import { APP_ORIGIN } from '../../../dev/emulatorConfig';
 
 interface Fixtures {
   /** Opens the app in an empty browser. */
@@ -61,7 +61,7 @@ export const test = base.extend<Fixtures>({
       await device.tapButton('Sign in');
       await device.verifyAddress(member.email);
       await device.waitForHome();
-      if (path) await device.page.goto(path);
+      if (path) await device.openPath(path);
       return device;
     });
   },

@@ -1,4 +1,3 @@
-import type { RootParamList, TabParamList } from '../../../src/navigation/types';
 import type { Device } from './Device';
 import { expect } from './fixtures';
 import {
@@ -11,6 +10,7 @@ import {
   type Member,
   NEXT_YEAR,
 } from './records';
+import type { RootParamList, TabParamList } from '../../../src/navigation/types';
 
 type ScreenName = Exclude<keyof RootParamList, 'Main'> | keyof TabParamList;
 
@@ -113,7 +113,7 @@ export async function startTour(openAsMember: (member: Member) => Promise<Device
 }
 
 export async function visitStop(device: Device, { name, path, content }: TourStop) {
-  await device.page.goto(path);
+  await device.openPath(path);
   await expect(device.page.getByRole('heading').first(), name).toBeVisible();
   await expect(device.findAll('skeleton'), name).toHaveCount(0);
   if (content) await expect(device.findText(new RegExp(content, 'i')).first(), name).toBeVisible();

@@ -1,7 +1,10 @@
-import { act } from '@testing-library/react-native';
-import { DeviceEventEmitter } from 'react-native';
+import { act, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Modal } from 'react-native';
 
-/** Sends the native event, so that the real BackHandler decides which listener handles it. */
+/** Android gives the key to an open modal. Otherwise the real BackHandler decides which listener handles it. */
 export async function pressHardwareBack() {
-  await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+  const modal = screen.UNSAFE_queryByType(Modal);
+  await act(async () =>
+    modal ? modal.props.onRequestClose() : DeviceEventEmitter.emit('hardwareBackPress'),
+  );
 }

@@ -3,6 +3,13 @@ import { act } from '@testing-library/react-native';
 
 let queue = [];
 
+export const getAvailableVoicesAsync = jest.fn(async () => [
+  { language: 'en-GB' },
+  { language: 'es-ES' },
+  { language: 'ar-SA' },
+  { language: 'uk-UA' },
+]);
+
 export function speak(text, options) {
   queue.push({ text, ...options });
 }
