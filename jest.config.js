@@ -45,5 +45,6 @@ module.exports = {
     createNativeProject('ios'),
     createNativeProject('android'),
     { ...nodeProject, displayName: 'backend', roots: ['test/rules', 'test/functions', 'test/faults'] },
+    { ...nodeProject, displayName: 'release', roots: ['test/release'] },
   ],
 };

@@ -5,7 +5,7 @@ import { withErrorCode } from './errors';
 import { normalizeTypedInput } from './text';
 
 export type DecimalSeparator = '.' | ',';
-export type ParsedAmount = { amount: string } | { error: 'invalid-amount' | 'ambiguous-amount' };
+type ParsedAmount = { amount: string } | { error: 'invalid-amount' | 'ambiguous-amount' };
 
 const MAX_INPUT_LENGTH = 24;
 const PLAIN_NUMBER = /^(\d*)(?:[.,](\d*))?$/;

@@ -9,7 +9,7 @@ interface RankedArticle {
   startHereFor?: Mover | null;
 }
 
-export interface PublisherGroup {
+interface PublisherGroup {
   publisher: string;
   sources: Source[];
 }

@@ -3,7 +3,7 @@ import type { BadgeKind } from './member';
 const HELPER_VOTE_COUNT = 10;
 const TRUSTED_REPLY_COUNT = 25;
 
-export interface MemberActivity {
+interface MemberActivity {
   tipVoteCount: number;
   /** Replies on other members' threads. */
   replyCount: number;

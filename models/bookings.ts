@@ -18,12 +18,12 @@ import type { Stay } from './stays';
 const MAX_NIGHT_COUNT = 365;
 
 /** The nights from `checkIn` up to, and not including, `checkOut`. */
-export interface DateRange {
+interface DateRange {
   checkIn: CalendarDate;
   checkOut: CalendarDate;
 }
 
-export type BookingForm = DateRange & { guests: number };
+type BookingForm = DateRange & { guests: number };
 type BookingLimits = Pick<Stay, 'capacity' | 'timeZone'>;
 
 interface BookingProblem {

@@ -23,7 +23,7 @@ interface ExchangeRatio {
   asOf: CalendarDate;
 }
 
-export interface Conversion {
+interface Conversion {
   amount: string;
   unitRate: string;
   /** `null` when both currencies are the same. */

@@ -24,14 +24,7 @@ export const editorDateSchema = z.union([
   firestoreTimestampSchema.transform((millis) => new Date(millis).toISOString().slice(0, 10)),
 ]);
 
-/** `maxLength` is in UTF-16 code units, as in the security rules. zod's own `max` counts code points. */
+/** zod and the security rules both count code points, as `countCharacters` does. */
 export function createTextSchema(maxLength: number): z.ZodString {
-  return z
-    .string()
-    .trim()
-    .min(1)
-    .superRefine((text, context) => {
-      if (text.length > maxLength)
-        context.addIssue({ code: 'too_big', origin: 'string', maximum: maxLength, inclusive: true });
-    });
+  return z.string().trim().min(1).max(maxLength);
 }

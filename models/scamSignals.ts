@@ -1,7 +1,7 @@
 import { foldText } from './text';
 
 /** Each value is also the slug of a global scam article. */
-export type ScamSignal = 'gift-cards' | 'crypto' | 'sign-in-code' | 'passport' | 'advance-payment';
+type ScamSignal = 'gift-cards' | 'crypto' | 'sign-in-code' | 'passport' | 'advance-payment';
 
 function combinePatterns(...alternatives: RegExp[]): RegExp {
   return new RegExp(alternatives.map((pattern) => pattern.source).join('|'));

@@ -71,6 +71,11 @@ export function isolateLeftToRight(text: string, surroundingDirection: TextDirec
   return surroundingDirection === 'rtl' ? `\u2066${text}\u2069` : text;
 }
 
+/** Unlike `length`, this counts an emoji once. */
+export function countCharacters(text: string): number {
+  return Array.from(text).length;
+}
+
 /** Counts code points, because half of a surrogate pair is not valid in a document. */
 export function truncateText(text: string, maxLength: number): string {
   return Array.from(text).slice(0, maxLength).join('');

@@ -9,7 +9,12 @@ import { EMULATORS, getEmulatorAddress, PROJECT_ID } from '../emulatorConfig';
 export function createEmulatorBackend(firestorePort: number = EMULATORS.firestore.port): Backend {
   const backend = createBackend({ apiKey: 'emulator', projectId: PROJECT_ID }, 'operator@example.org');
   connectAuthEmulator(backend.auth, `http://${getEmulatorAddress('auth')}`, { disableWarnings: true });
-  connectFirestoreEmulator(backend.firestore, EMULATORS.firestore.host, firestorePort);
   connectFunctionsEmulator(backend.functions, EMULATORS.functions.host, EMULATORS.functions.port);
-  return backend;
+
+  function createFirestore() {
+    const firestore = backend.createFirestore();
+    connectFirestoreEmulator(firestore, EMULATORS.firestore.host, firestorePort);
+    return firestore;
+  }
+  return { ...backend, firestore: createFirestore(), createFirestore };
 }

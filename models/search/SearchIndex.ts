@@ -13,7 +13,7 @@ const MAX_ARTICLE_COUNT = 12;
 const MAX_DEFINITION_COUNT = 2;
 const INDEXING_CHUNK_SIZE = 10;
 
-export interface SearchResults {
+interface SearchResults {
   articles: ArticleMatch[];
   definitions: GlossaryTerm[];
 }

@@ -8,7 +8,7 @@ import { PACK_COLLECTIONS } from '../../models/content';
 /** Holds the hash of each document as it was last published, which is how a console edit is recognised. */
 const LEDGER_COLLECTION = 'publishedContent';
 
-export interface PublishResult {
+interface PublishResult {
   changedPaths: string[];
   /** Documents that an editor changed or deleted in the console, and that were left as they are. */
   skippedPaths: string[];

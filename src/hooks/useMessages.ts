@@ -11,7 +11,7 @@ import {
   useMessageHistoryQuery,
 } from '../store/messageApi';
 
-export interface Messages {
+interface Messages {
   query: QueryState<unknown>;
   /** Newest first. */
   messages: DisplayedMessage[];

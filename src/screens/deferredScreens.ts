@@ -31,7 +31,6 @@ export { MentorOfferFormScreen } from './mentors/MentorOfferFormScreen';
 export { MentorRequestFormScreen } from './mentors/MentorRequestFormScreen';
 export { MentorsScreen } from './mentors/MentorsScreen';
 export { InboxScreen } from './messaging/InboxScreen';
-export { CountryPickerScreen } from './onboarding/CountryPickerScreen';
 export { AboutScreen } from './profile/AboutScreen';
 export { BlockedMembersScreen } from './profile/BlockedMembersScreen';
 export { CommunityRulesScreen } from './profile/CommunityRulesScreen';

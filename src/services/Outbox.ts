@@ -11,7 +11,7 @@ const RETRY_DELAY_MS = 2000;
 /** A sent entry stays listed this long, because the listener's copy can arrive after the acknowledgement. */
 const SENT_RETENTION_MS = 10_000;
 
-export interface OutboxListener {
+interface OutboxListener {
   onChange(entries: OutboxEntry[]): void;
   onChangeRefused(error: ErrorInfo): void;
 }

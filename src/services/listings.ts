@@ -15,10 +15,10 @@ interface ListingDraft {
   countryCode: string;
 }
 
-export type JobDraft = ListingDraft & { form: JobForm };
-export type StayDraft = ListingDraft & { form: StayForm; storedPhotoIds: string[] };
+type JobDraft = ListingDraft & { form: JobForm };
+type StayDraft = ListingDraft & { form: StayForm; storedPhotoIds: string[] };
 
-export interface ListingStatusChange {
+interface ListingStatusChange {
   collection: ListingCollection;
   id: string;
   status: 'open' | 'closed';

@@ -1,7 +1,7 @@
 import { saveWrites } from './firebase/writes';
 import type { PostCollection, ReplyForm, ThreadForm, TipForm } from '../../models/community';
 
-export type PostDraft = { id: string; isNew: boolean; authorId: string } & (
+type PostDraft = { id: string; isNew: boolean; authorId: string } & (
   | { collection: 'tips'; form: TipForm; parent: { countryCode: string } }
   | { collection: 'threads'; form: ThreadForm; parent: { countryCode: string } }
   | { collection: 'replies'; form: ReplyForm; parent: { threadId: string } }

@@ -13,7 +13,7 @@ import { defineMutation } from './api/requests';
 
 const BEST_TIP_COUNT = 2;
 
-export interface TipFilter {
+interface TipFilter {
   countryCode: string;
   topic?: Topic;
   order: 'top' | 'new';

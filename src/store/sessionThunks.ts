@@ -7,6 +7,7 @@ import { setProblem } from './problemSlice';
 import { getAnsweredFields } from '../../models/journey';
 import { endAuthSession } from '../services/firebase/auth';
 import { callFunction } from '../services/firebase/callFunction';
+import { replaceFirestoreClient } from '../services/firebase/reconnect';
 import { clearCache } from '../services/storage/cache';
 
 export function selectCountry(countryCode: string): AppThunk {
@@ -44,9 +45,10 @@ export function endSession(): AppThunk {
   return async (dispatch, _getState, resources) => {
     const { outbox } = resources;
     resources.outbox = null;
+    const cleanups = [outbox?.closeAndErase(), replaceFirestoreClient(), endAuthSession()];
     dispatch(clearPersonalState());
     dispatch(api.util.resetApiState());
-    await Promise.all([outbox?.closeAndErase(), clearCache(['browsed', 'personal']), endAuthSession()]);
+    await Promise.all([...cleanups, clearCache(['browsed', 'personal'])]);
   };
 }
 

@@ -1,5 +1,5 @@
 export type Tone = 'primary' | 'danger' | 'success' | 'warning' | 'teal' | 'neutral';
-export type Gradient = readonly [string, string];
+type Gradient = readonly [string, string];
 
 export interface Palette {
   page: string;

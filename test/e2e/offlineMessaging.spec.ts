@@ -1,6 +1,14 @@
 import { expect, test } from './support/fixtures';
 import { createChat, createMember, firestore } from './support/records';
 
+async function queueMessageOffline(openAsMember, chat, text: string) {
+  const device = await openAsMember(chat.newcomer, chat.path);
+  await expect(device.findText('Can you help?')).toBeVisible();
+  await device.restartWithoutBackend();
+  await device.sendMessage(text);
+  return device;
+}
+
 test('messages queued offline show a clock, then land after what was sent meanwhile', async ({
   openAsMember,
 }) => {
@@ -23,10 +31,7 @@ test('messages queued offline show a clock, then land after what was sent meanwh
 
 test('a queued message survives a restart and is sent once', async ({ openAsMember }) => {
   const chat = await createChat();
-  const member = await openAsMember(chat.newcomer, chat.path);
-  await expect(member.findText('Can you help?')).toBeVisible();
-  await member.restartWithoutBackend();
-  await member.sendMessage('From the tunnel');
+  const member = await queueMessageOffline(openAsMember, chat, 'From the tunnel');
   await member.page.reload();
   await expect(member.findRole('img', 'Waiting to send')).toBeVisible();
 
@@ -41,10 +46,7 @@ test('a refused message says "Not sent", and Retry sends it once the chat reopen
 }) => {
   const chat = await createChat();
   const block = firestore.doc(`users/${chat.mentor.id}/blocks/${chat.newcomer.id}`);
-  const member = await openAsMember(chat.newcomer, chat.path);
-  await expect(member.findText('Can you help?')).toBeVisible();
-  await member.restartWithoutBackend();
-  await member.sendMessage('Too late');
+  const member = await queueMessageOffline(openAsMember, chat, 'Too late');
   await block.set({ blockedId: chat.newcomer.id });
   await member.restoreBackend();
   await expect(member.findText('Not sent')).toBeVisible();
@@ -72,10 +74,7 @@ test('signing out warns of an unsent message, and the next member finds nothing 
   openAsMember,
 }) => {
   const chat = await createChat();
-  const device = await openAsMember(chat.newcomer, chat.path);
-  await expect(device.findText('Can you help?')).toBeVisible();
-  await device.restartWithoutBackend();
-  await device.sendMessage('Unsent secret');
+  const device = await queueMessageOffline(openAsMember, chat, 'Unsent secret');
   await device.tapButton('Back');
   await device.openTab('Profile');
   await device.tapButton('Sign out');
@@ -91,4 +90,22 @@ test('signing out warns of an unsent message, and the next member finds nothing 
     new RegExp(`Unsent secret|${chat.newcomer.id}|${chat.mentor.name}`),
   );
   expect((await firestore.collection(`conversations/${chat.id}/messages`).get()).size).toBe(0);
+});
+
+test('a message discarded at sign-out stays unsent when the same member signs back in', async ({
+  openAsMember,
+}) => {
+  const chat = await createChat();
+  const device = await queueMessageOffline(openAsMember, chat, 'Discarded');
+  await device.tapButton('Back');
+  await device.signOut();
+
+  await device.restoreBackend();
+  await device.tapButton('Sign in');
+  await device.verifyAddress(chat.newcomer.email);
+  await expect(device.findText(chat.newcomer.name)).toBeVisible();
+  await device.openPath(chat.path);
+  await device.sendMessage('Intended');
+  await expect(device.findRole('img', 'Sent')).toBeVisible();
+  await expect(device.findAll('message')).toHaveText([/^Intended/]);
 });

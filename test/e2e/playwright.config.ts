@@ -31,7 +31,11 @@ export default defineConfig({
     locale: 'en-GB',
     actionTimeout: 25_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: {
+      executablePath: findChromium(),
+      // A stray request fails its test, and this keeps it from leaving the machine.
+      args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1'],
+    },
   },
   webServer: {
     command: `sirv ../../dev/app/dist --single --etag --quiet --host localhost --port ${APP_PORT}`,

@@ -3,7 +3,7 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { getRef, hashParts } from './database';
 import { AppError } from '../../../models/errors';
 
-export interface RateLimit {
+interface RateLimit {
   maxCount: number;
   windowMs: number;
 }

@@ -4,6 +4,7 @@ import { getGuideTranslation } from './guideTranslations';
 import { CONTENT_LANGUAGE } from '../../../models/content';
 import { DAY_MS } from '../../../models/dates';
 import { AppError } from '../../../models/errors';
+import { countCharacters } from '../../../models/text';
 import {
   guideTranslationInputSchema,
   MAX_TRANSLATION_LENGTH,
@@ -35,7 +36,7 @@ export function createTranslationFunctions(
     translateText: createOpenCallable('translateText', {
       schema: textTranslationInputSchema,
       async handle({ sourceText, sourceLang, targetLang }, session) {
-        if (!session && sourceText.length > MAX_TRANSLATION_LENGTH)
+        if (!session && countCharacters(sourceText) > MAX_TRANSLATION_LENGTH)
           throw new AppError('invalid-input', 'sourceText');
         const [resultText] = await translateTexts([sourceText], sourceLang, targetLang);
         if (!resultText) throw new AppError('no-translation');

@@ -3,6 +3,7 @@ import { type FieldValues, useController } from 'react-hook-form';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { FieldFrame, type FieldProps, useFieldBoxStyles } from './FieldFrame';
+import { countCharacters } from '../../../models/text';
 import { createThemedStyles, usePalette } from '../../theme/themedStyles';
 import { FONT, SPACING, TYPOGRAPHY } from '../../theme/tokens';
 import { useInputState } from '../ui/useInputState';
@@ -27,7 +28,7 @@ export function TextField<Input extends FieldValues, Output>(
   const { ref, value, onChange } = field;
   const error = errorText ?? fieldState.error?.message;
   const { isFocused, inputStyle, focusHandlers } = useInputState(value);
-  const counter = lengthLimit ? `${value.length}/${lengthLimit}` : undefined;
+  const counter = lengthLimit ? `${countCharacters(value)}/${lengthLimit}` : undefined;
   return (
     <FieldFrame label={label} hint={hint} error={error} counter={counter}>
       <View style={[boxStyles.box, isFocused && boxStyles.focused, error !== undefined && boxStyles.invalid]}>

@@ -1,4 +1,4 @@
-import { type ReactNode, type Ref, type RefObject, useImperativeHandle, useRef, useState } from 'react';
+import { type ReactNode, type Ref, useImperativeHandle, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -75,23 +75,24 @@ export function DetailLayout({
       </Row>
       <ScrollView
         ref={scrollViewRef}
-        innerViewRef={contentRef as RefObject<View>}
         tabIndex={0}
         scrollEventThrottle={32}
         onScroll={({ nativeEvent }) => setIsCollapsed(nativeEvent.contentOffset.y >= collapseOffset)}
       >
-        <View
-          style={[styles.hero, { height: insets.top + heroHeight + RADIUS.sheet, paddingTop: insets.top }]}
-        >
-          <GradientFill tone={tone} />
-          {photo ?? <Icon name={icon} size={64} color="onGradient" />}
+        <View ref={contentRef} collapsable={false}>
+          <View
+            style={[styles.hero, { height: insets.top + heroHeight + RADIUS.sheet, paddingTop: insets.top }]}
+          >
+            <GradientFill tone={tone} />
+            {photo ?? <Icon name={icon} size={64} color="onGradient" />}
+          </View>
+          <Column gap="md" style={[styles.sheet, !footer && { marginBottom: insets.bottom }]}>
+            <ContentText role="heading" variant="headline">
+              {title}
+            </ContentText>
+            {children}
+          </Column>
         </View>
-        <Column gap="md" style={[styles.sheet, !footer && { marginBottom: insets.bottom }]}>
-          <ContentText role="heading" variant="headline">
-            {title}
-          </ContentText>
-          {children}
-        </Column>
       </ScrollView>
       {footer ? <ActionBar>{footer}</ActionBar> : null}
     </Column>

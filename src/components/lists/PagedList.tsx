@@ -5,7 +5,7 @@ import type { QueryState } from '../../hooks/queryState';
 import type { Page } from '../../services/firebase/reads';
 import { Skeleton } from '../states/Skeleton';
 
-export interface PagedQueryState<T> extends QueryState<{ pages: Page<T>[] }> {
+interface PagedQueryState<T> extends QueryState<{ pages: Page<T>[] }> {
   hasNextPage: boolean;
   isFetchingNextPage: boolean;
   fetchNextPage(): unknown;

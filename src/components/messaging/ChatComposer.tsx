@@ -8,6 +8,7 @@ import { useChat } from './ChatContext';
 import { MessageQuote } from './MessageQuote';
 import { getSendKeyProps } from './sendKeyProps';
 import { MAX_MESSAGE_LENGTH, type Message } from '../../../models/messaging';
+import { countCharacters } from '../../../models/text';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useTypingSignal } from '../../hooks/useTyping';
 import { setDraft } from '../../store/draftsSlice';
@@ -38,7 +39,7 @@ export function ChatComposer({ replyTarget, onCancelReply, onQueued }: ChatCompo
   const signalTyping = useTypingSignal(conversationId);
   const draft = useAppSelector((state) => state.drafts[conversationId] ?? '');
   const { isFocused, inputStyle, focusHandlers } = useInputState(draft);
-  const length = draft.trim().length;
+  const length = countCharacters(draft.trim());
   const isTooLong = length > MAX_MESSAGE_LENGTH;
   const canSend = length > 0 && !isTooLong;
 

@@ -5,6 +5,8 @@ import type { Functions } from 'firebase/functions';
 export interface Backend {
   auth: Auth;
   firestore: Firestore;
+  /** Returns a new client once `firestore` has been terminated. */
+  createFirestore(): Firestore;
   functions: Functions;
   /** Where people reach whoever runs this backend. */
   operatorEmail: string;

@@ -1,6 +1,6 @@
 import { type FirebaseOptions, initializeApp } from 'firebase/app';
 import { initializeAuth } from 'firebase/auth';
-import { getFirestore, setLogLevel } from 'firebase/firestore';
+import { type Firestore, getFirestore, setLogLevel } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
 
 import { authPersistence } from './authPersistence';
@@ -12,5 +12,6 @@ export function createBackend(options: FirebaseOptions, operatorEmail: string): 
   setLogLevel('silent');
   // Unlike getAuth, initializeAuth loads no sign-in iframe, so a guest makes no Auth request.
   const auth = initializeAuth(app, { persistence: authPersistence });
-  return { auth, firestore: getFirestore(app), functions: getFunctions(app), operatorEmail };
+  const createFirestore = (): Firestore => getFirestore(app);
+  return { auth, firestore: createFirestore(), createFirestore, functions: getFunctions(app), operatorEmail };
 }

@@ -1,4 +1,4 @@
-import { disableNetwork, enableNetwork } from 'firebase/firestore';
+import { disableNetwork, enableNetwork, terminate } from 'firebase/firestore';
 
 import { getBackend } from './backend';
 
@@ -20,4 +20,12 @@ export function reconnectFirestore(): Promise<void> {
 export function reconnectUnlessRecent(): Promise<void> {
   const isRecent = Date.now() - lastReconnect.startedAt < SHARED_RECONNECT_WINDOW_MS;
   return isRecent ? lastReconnect.completion : reconnectFirestore();
+}
+
+/** Drops the SDK's own queue of unsent writes, which it would send when the same member next signed in. */
+export function replaceFirestoreClient(): Promise<void> {
+  const backend = getBackend();
+  const termination = terminate(backend.firestore);
+  backend.firestore = backend.createFirestore();
+  return termination;
 }

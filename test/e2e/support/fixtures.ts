@@ -1,4 +1,11 @@
-import { type BrowserContext, type BrowserContextOptions, expect, test as base } from '@playwright/test';
+import {
+  type BrowserContext,
+  type BrowserContextOptions,
+  type ConsoleMessage,
+  expect,
+  type Request,
+  test as base,
+} from '@playwright/test';
 
 import { Device, isBackendUrl } from './Device';
 import { firestore, type Member } from './records';
@@ -12,20 +19,30 @@ interface Fixtures {
   openAsMember(member: Member, path?: string, options?: BrowserContextOptions): Promise<Device>;
 }
 
+/** The browser itself logs each failed backend request, and the network probe that the page's policy then blocks. */
+function isExpectedBrowserLog(message: ConsoleMessage): boolean {
+  if (message.text().startsWith('Failed to load resource'))
+    return isBackendUrl(new URL(message.location().url));
+  return /cleardot\.gif.*Content Security Policy/.test(message.text());
+}
+
+function isOwnUrl(url: URL): boolean {
+  return url.origin === APP_ORIGIN || url.protocol === 'data:' || isBackendUrl(url);
+}
+
 /** Every test fails on a console error, an uncaught error, or a request to a host that is not ours. */
 function recordProblems(context: BrowserContext, problems: string[]) {
+  function checkHost(request: Request) {
+    const wasBlockedByPolicy = request.failure()?.errorText === 'csp';
+    if (!wasBlockedByPolicy && !isOwnUrl(new URL(request.url())))
+      problems.push(`Request to ${request.url()}`);
+  }
+  context.on('requestfinished', checkHost);
+  context.on('requestfailed', checkHost);
   context.on('weberror', (error) => problems.push(`Uncaught: ${error.error().stack}`));
   context.on('console', (message) => {
-    // The browser itself logs each refused or failed backend request. The tests cause those on purpose.
-    const isBrowserNetworkLog =
-      message.text().startsWith('Failed to load resource') && isBackendUrl(new URL(message.location().url));
-    if (message.type() === 'error' && !isBrowserNetworkLog)
-      problems.push(`Console: ${message.text()} (${message.location().url})`);
-  });
-  context.on('request', (request) => {
-    const url = new URL(request.url());
-    if (url.origin !== APP_ORIGIN && url.protocol !== 'data:' && !isBackendUrl(url))
-      problems.push(`Request to ${url}`);
+    if (message.type() === 'error' && !isExpectedBrowserLog(message))
+      problems.push(`Console: ${message.text()}`);
   });
 }
 

@@ -74,7 +74,7 @@ export const STAY_FIELDS = {
   thumbnail: null,
 };
 
-export const MESSAGE_FIELDS = { replyToId: null, guideId: null, thumbnail: null, deletedAt: null };
+const MESSAGE_FIELDS = { replyToId: null, guideId: null, thumbnail: null, deletedAt: null };
 
 export function createJob(owner: Member, fields = {}) {
   return createRecord('jobs', { ...JOB_FIELDS, ownerId: owner.id, ...fields });

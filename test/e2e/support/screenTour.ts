@@ -14,14 +14,14 @@ import type { RootParamList, TabParamList } from '../../../src/navigation/types'
 
 type ScreenName = Exclude<keyof RootParamList, 'Main'> | keyof TabParamList;
 
-export interface TourStop {
+interface TourStop {
   name: string;
   path: string;
   /** Text that proves the real content has loaded. Where it is set, it is the same in every language. */
   content?: string;
 }
 
-async function useEveryFeature(device: Device, jobId: string, stayId: string) {
+async function createMemberActivity(device: Device, jobId: string, stayId: string) {
   await device.page.goto('/guides/CA/CA-bank-account');
   await device.tapButton('Save');
   await device.page.goto(`/jobs/${jobId}/apply`);
@@ -50,7 +50,7 @@ export async function startTour(openAsMember: (member: Member) => Promise<Device
   );
   await createMessages(chat.id, mentor, 2);
   const device = await openAsMember(newcomer);
-  await useEveryFeature(device, job.id, stay.id);
+  await createMemberActivity(device, job.id, stay.id);
 
   const screens: Record<ScreenName, [path: string, content?: string]> = {
     Home: ['/', 'Entering Canada'],
