@@ -19,8 +19,6 @@ export const ANCHORS = ['arrival', 'moveIn', 'workStart', 'studyStart'] as const
 export type Topic = (typeof TOPICS)[number];
 export type Mover = (typeof MOVERS)[number];
 export type Audience = (typeof AUDIENCES)[number];
-type Phase = (typeof PHASES)[number];
-type Anchor = (typeof ANCHORS)[number];
 
 /** The collections that make up a country pack, beside the country's own document. */
 export const PACK_COLLECTIONS = [

@@ -53,7 +53,7 @@ export async function startTour(openAsMember: (member: Member) => Promise<Device
   await createMemberActivity(device, job.id, stay.id);
 
   const screens: Record<ScreenName, [path: string, content?: string]> = {
-    Home: ['/', 'Entering Canada'],
+    Home: ['/', 'Social Insurance Number'],
     Community: ['/community', thread.title],
     Journey: ['/journey', 'bank account'],
     Inbox: ['/inbox', 'Message number 2'],
