@@ -17,6 +17,7 @@ type MemberDocument<Name extends MemberCollectionName> = z.infer<(typeof MEMBER_
 interface MemberCollection<T> extends QueryState<T[]> {
   /** Usable while the query loads: it then holds only the queued writes. */
   items: T[];
+  isLoading: boolean;
 }
 
 const NO_DOCUMENTS: never[] = [];
@@ -26,7 +27,7 @@ export function useMemberCollection<Name extends MemberCollectionName>(
   name: Name,
 ): MemberCollection<MemberDocument<Name>> {
   const memberId = useOptionalMemberId();
-  const { currentData, error, isFetching } = useMemberCollectionQuery(
+  const { currentData, error, isFetching, isLoading } = useMemberCollectionQuery(
     memberId ? { memberId, name } : skipToken,
     {
       refetchOnMountOrArgChange: false,
@@ -43,5 +44,5 @@ export function useMemberCollection<Name extends MemberCollectionName>(
       ) as MemberDocument<Name>[],
     [currentData, outboxEntries, memberId, name],
   );
-  return { items, error, isFetching, currentData: currentData || !memberId ? items : undefined };
+  return { items, error, isFetching, isLoading, currentData: currentData || !memberId ? items : undefined };
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { PostHeader } from './PostHeader';
 import { PostText } from './PostText';
@@ -15,7 +15,7 @@ import { Card } from '../ui/Card';
 import { Chip } from '../ui/Chips';
 import { IconLine } from '../ui/IconLine';
 import { Pill } from '../ui/Pill';
-import { Row } from '../ui/Stack';
+import { SplitRow } from '../ui/Stack';
 
 export function TipCard({ tip }: { tip: Tip }): ReactNode {
   const { t } = useTranslation();
@@ -29,7 +29,7 @@ export function TipCard({ tip }: { tip: Tip }): ReactNode {
         onEdit={() => navigation.navigate('TipForm', { id: tip.id })}
       />
       <PostText post={tip} />
-      <Row isWrapping style={styles.footer}>
+      <SplitRow>
         <View>
           <Pill {...TOPIC_APPEARANCES[tip.topic]} label={t(`topics.${tip.topic}`)} />
         </View>
@@ -39,7 +39,7 @@ export function TipCard({ tip }: { tip: Tip }): ReactNode {
           // A new total from the server includes the member's vote, so the key resets the adjustment.
           <VoteButton key={tip.votes} tip={tip} />
         )}
-      </Row>
+      </SplitRow>
     </Card>
   );
 }
@@ -68,5 +68,3 @@ function VoteButton({ tip }: { tip: Tip }): ReactNode {
     />
   );
 }
-
-const styles = StyleSheet.create({ footer: { justifyContent: 'space-between' } });

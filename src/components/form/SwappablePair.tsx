@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../ui/IconButton';
-import { Column, Row } from '../ui/Stack';
+import { Row } from '../ui/Stack';
 
 interface SwappablePairProps {
   first: ReactNode;
@@ -21,8 +21,8 @@ export function SwappablePair({
   onSwap,
 }: SwappablePairProps): ReactNode {
   return (
-    <Row gap="xs" style={styles.row}>
-      <Column isFlexible>{first}</Column>
+    <Row gap="xs" isWrapping style={styles.row}>
+      <View style={styles.field}>{first}</View>
       <View style={styles.button}>
         <IconButton
           icon="swap-horiz"
@@ -32,9 +32,13 @@ export function SwappablePair({
           onPress={onSwap}
         />
       </View>
-      <Column isFlexible>{second}</Column>
+      <View style={styles.field}>{second}</View>
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ row: { alignItems: 'flex-end' }, button: { marginBottom: 6 } });
+const styles = StyleSheet.create({
+  row: { alignItems: 'flex-end' },
+  field: { flexGrow: 1, minWidth: '38%', maxWidth: '100%' },
+  button: { marginBottom: 6 },
+});

@@ -48,7 +48,7 @@ export function ArticleBody({
 
   function renderBlock({ kind, number, spans }: Block, index: number): ReactNode {
     return kind === 'listItem' ? (
-      <ListItemText key={index} number={number}>
+      <ListItemText key={index} number={number} tone={tone}>
         {spans.map(renderSpan)}
       </ListItemText>
     ) : (

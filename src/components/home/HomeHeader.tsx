@@ -10,7 +10,7 @@ import { AppText } from '../ui/AppText';
 import { Flag } from '../ui/Flag';
 import { Icon } from '../ui/Icon';
 import { Logo } from '../ui/Logo';
-import { Row } from '../ui/Stack';
+import { Row, SplitRow } from '../ui/Stack';
 import { Touchable } from '../ui/Touchable';
 
 interface HomeHeaderProps {
@@ -26,7 +26,7 @@ export function HomeHeader({ countryCode, flagSvg, children }: HomeHeaderProps):
   const country = useFormatter().getName('countries', countryCode);
   return (
     <HeaderPanel>
-      <Row isWrapping style={styles.topRow}>
+      <SplitRow>
         <Row>
           <Logo size={32} />
           <AppText variant="title" color="primary">
@@ -42,14 +42,13 @@ export function HomeHeader({ countryCode, flagSvg, children }: HomeHeaderProps):
           <AppText variant="label">{country}</AppText>
           <Icon name="expand-more" size={18} />
         </Touchable>
-      </Row>
+      </SplitRow>
       {children}
     </HeaderPanel>
   );
 }
 
 const useStyles = createThemedStyles((palette) => ({
-  topRow: { justifyContent: 'space-between' },
   switcher: {
     flexDirection: 'row',
     alignItems: 'center',

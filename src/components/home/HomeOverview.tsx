@@ -7,6 +7,7 @@ import { MovePrompt } from './MovePrompt';
 import { NextSteps } from './NextSteps';
 import { rankGuides } from '../../../models/articles';
 import type { CountryPack } from '../../../models/content';
+import { useMemberCollection } from '../../hooks/useMemberCollection';
 import { usePlan } from '../../hooks/usePlan';
 import { ArticleCard } from '../guidance/ArticleCard';
 import { preloadScreens } from '../layout/preloadScreens';
@@ -20,6 +21,7 @@ export function HomeOverview({ pack }: { pack: CountryPack }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { plan, move } = usePlan(pack);
+  const isMoveLoading = useMemberCollection('moves').isLoading;
   const countryCode = pack.country.code;
   const hasMovers = move.movers.length > 0;
   const hasPlan = move.isPromptDismissed || move.isChecklistStarted || plan.ownItems.length > 0;
@@ -44,7 +46,7 @@ export function HomeOverview({ pack }: { pack: CountryPack }): ReactNode {
 
   return (
     <>
-      {!move.isPromptDismissed && <MovePrompt countryCode={countryCode} />}
+      {!move.isPromptDismissed && !isMoveLoading && <MovePrompt countryCode={countryCode} />}
       {hasPlan && <NextSteps countryCode={countryCode} plan={plan} move={move} />}
       <Button
         label={t('safety.numbers.emergency')}

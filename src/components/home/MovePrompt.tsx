@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { moveFormSchema } from '../../../models/journey';
+import { EMPTY_MOVE, getAnsweredFields, moveFormSchema } from '../../../models/journey';
 import { useAppForm } from '../../hooks/useAppForm';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useAppDispatch } from '../../store/hooks';
@@ -14,7 +14,7 @@ import { useMoverOptions } from '../guidance/useContentOptions';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { Column, Row } from '../ui/Stack';
+import { SplitRow } from '../ui/Stack';
 
 const promptSchema = moveFormSchema.pick({ movers: true, arrival: true });
 
@@ -25,7 +25,10 @@ export function MovePrompt({ countryCode }: { countryCode: string }): ReactNode 
   const form = useAppForm({
     schema: promptSchema,
     defaultValues: { movers: [], arrival: '' },
-    onSubmit: (values) => dispatch(updateMove(countryCode, { ...values, isPromptDismissed: true })),
+    onSubmit: (values) =>
+      dispatch(
+        updateMove(countryCode, getAnsweredFields({ ...EMPTY_MOVE, ...values, isPromptDismissed: true })),
+      ),
   });
   const hasMover = useWatch({ control: form.control, name: 'movers' }).length > 0;
   const skipPrompt = (): void =>
@@ -33,14 +36,13 @@ export function MovePrompt({ countryCode }: { countryCode: string }): ReactNode 
 
   return (
     <Card>
-      <Row>
-        <Column isFlexible>
-          <AppText role="heading" variant="headline">
-            {t('move.question')}
-          </AppText>
-        </Column>
+      <SplitRow>
+        <AppText role="heading" variant="headline">
+          {t('move.question')}
+        </AppText>
+
         <Button label={t('move.skip')} variant="text" isCompact onPress={skipPrompt} />
-      </Row>
+      </SplitRow>
       <ChipField
         control={form.control}
         name="movers"

@@ -7,7 +7,7 @@ import { HeaderPanel } from './HeaderPanel';
 import { KeyboardSafeView } from './KeyboardSafeView';
 import { MIN_TOUCH_SIZE } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
-import { Column, Row } from '../ui/Stack';
+import { Row, SplitRow } from '../ui/Stack';
 
 interface ScreenProps {
   title: string;
@@ -31,15 +31,16 @@ export function Screen({
   return (
     <KeyboardSafeView hasActionBar={Boolean(footer)}>
       <HeaderPanel>
-        <Row gap="md" style={styles.titleRow}>
-          {!isTab && <BackButton />}
-          <Column isFlexible>
+        <SplitRow>
+          <Row gap="md" style={styles.titleRow}>
+            {!isTab && <BackButton />}
+
             <AppText role="heading" variant={isTab ? 'headline' : 'title'}>
               {title}
             </AppText>
-          </Column>
+          </Row>
           {headerActions}
-        </Row>
+        </SplitRow>
         {headerContent}
       </HeaderPanel>
       {children}
@@ -49,5 +50,5 @@ export function Screen({
 }
 
 const styles = StyleSheet.create({
-  titleRow: { minHeight: MIN_TOUCH_SIZE },
+  titleRow: { minHeight: MIN_TOUCH_SIZE, maxWidth: '100%' },
 });

@@ -16,7 +16,7 @@ import { MessageButton } from '../messaging/MessageButton';
 import { ContentText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Pill } from '../ui/Pill';
-import { Row } from '../ui/Stack';
+import { Row, SplitRow } from '../ui/Stack';
 
 export type RequestStatus = Application['status'] | Booking['status'];
 export type RequestActions = Partial<Record<RequestActionKind, () => Promise<void>>>;
@@ -65,10 +65,10 @@ export function RequestCard(props: RequestCardProps): ReactNode {
 
   return (
     <Card testID="request-card">
-      <Row isWrapping style={styles.titleRow}>
+      <SplitRow>
         <ContentText variant="title">{title || t('listings.removed')}</ContentText>
         <Pill tone={STATUS_TONES[status]} label={t(`requests.statuses.${status}`)} />
-      </Row>
+      </SplitRow>
       <MemberLine memberId={otherMemberId} detail={formatTimestamp(createdAt)} menuActions={menuActions} />
       {children}
       {note ? (
@@ -87,6 +87,5 @@ export function RequestCard(props: RequestCardProps): ReactNode {
 }
 
 const useStyles = createThemedStyles((palette) => ({
-  titleRow: { justifyContent: 'space-between' },
   note: { padding: SPACING.md, borderRadius: RADIUS.control, backgroundColor: palette.field },
 }));

@@ -32,9 +32,15 @@ export function Row({ isWrapping, isTopAligned, style, ...props }: RowProps): Re
   );
 }
 
+/** Puts two children at opposite ends. When large text leaves no room, the second moves to its own line. */
+export function SplitRow({ style, ...props }: StackProps): ReactNode {
+  return <Row {...props} isWrapping style={[styles.split, style]} />;
+}
+
 const styles = StyleSheet.create({
   flexible: { flex: 1, minWidth: 0 },
   row: { flexDirection: 'row', alignItems: 'center' },
+  split: { justifyContent: 'space-between' },
   wrapping: { flexWrap: 'wrap' },
   topAligned: { alignItems: 'flex-start' },
 });

@@ -14,7 +14,7 @@ import { Button } from '../../components/ui/Button';
 import { Card, SectionCard } from '../../components/ui/Card';
 import { Notice } from '../../components/ui/Notice';
 import { SectionHeading } from '../../components/ui/SectionHeading';
-import { Column, Row } from '../../components/ui/Stack';
+import { SplitRow } from '../../components/ui/Stack';
 import { useSelectedPack } from '../../hooks/useCountryPack';
 import { useMemberAction } from '../../hooks/useMemberAction';
 import { usePlan } from '../../hooks/usePlan';
@@ -92,17 +92,16 @@ function JourneyPlan({ pack }: { pack: CountryPack }): ReactNode {
       {plan.dismissedItems.length > 0 && (
         <SectionCard title={t('journey.dismissedItems')} tone="neutral">
           {plan.dismissedItems.map((item) => (
-            <Row key={item.id}>
-              <Column isFlexible>
-                <ContentText color="secondary">{item.title}</ContentText>
-              </Column>
+            <SplitRow key={item.id}>
+              <ContentText color="secondary">{item.title}</ContentText>
+
               <Button
                 label={t('journey.restore')}
                 variant="text"
                 isCompact
                 onPress={() => runAsMember(setItemDismissed(countryCode, item, false))}
               />
-            </Row>
+            </SplitRow>
           ))}
         </SectionCard>
       )}

@@ -1,4 +1,4 @@
-import type { BaseQueryApi } from '@reduxjs/toolkit/query';
+import { type BaseQueryApi, copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import type { z } from 'zod';
 
 import { api, type TagType } from './api';
@@ -48,9 +48,11 @@ export function defineCachedQuery<T, Arg = void>(
       if (options.isImmutable && shownData) return { data: shownData };
 
       const result = await toResult(options.fetch(arg, shownData));
+      if ('error' in result) return result;
+      const data = copyWithStructuralSharing(shownData, result.data);
       // A missing immutable document, such as a photo that is still uploading, may appear later.
-      if ('data' in result && (result.data !== null || !options.isImmutable)) storeValue(result.data);
-      return result;
+      if (data !== shownData && (data !== null || !options.isImmutable)) storeValue(data);
+      return { data };
     },
   };
 }

@@ -49,7 +49,7 @@ export async function doubleTextSize(page: Page) {
     });
 }
 
-/** Text that leaves the screen or overflows its box. Previews that end in an ellipsis and scrolling rows are exempt. */
+/** Text that is off screen, overflows or is squeezed to a sliver. Ellipses and scrolling rows are exempt. */
 export function findClippedText(page: Page): Promise<string[]> {
   return page.locator(`[dir=auto]${SHOWN}:not(input, textarea)`).evaluateAll((elements) => {
     function isInScrollingRow(element: Element | null): boolean {
@@ -60,12 +60,16 @@ export function findClippedText(page: Page): Promise<string[]> {
     }
     return elements
       .filter((element) => {
-        const { left, right, width } = element.getBoundingClientRect();
+        const { left, right, width, height } = element.getBoundingClientRect();
         const overflowsBox =
           getComputedStyle(element).textOverflow !== 'ellipsis' &&
           element.scrollWidth > element.clientWidth + 1;
+        const fontSize = parseFloat(getComputedStyle(element).fontSize);
+        const isSqueezed = width < 3 * fontSize && height > 2 * fontSize;
         return (
-          width > 0 && !isInScrollingRow(element) && (left < -1 || right > innerWidth + 1 || overflowsBox)
+          width > 0 &&
+          !isInScrollingRow(element) &&
+          (left < -1 || right > innerWidth + 1 || overflowsBox || isSqueezed)
         );
       })
       .map((element) => element.textContent.slice(0, 60));
