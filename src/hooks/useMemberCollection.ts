@@ -3,9 +3,9 @@ import { useMemo } from 'react';
 import type { z } from 'zod';
 
 import type { QueryState } from './queryState';
+import { useOutboxEntries } from './useOutboxEntries';
 import { useOptionalMemberId } from './useSession';
 import { applyQueuedWrites } from '../../models/writes';
-import { useAppSelector } from '../store/hooks';
 import {
   MEMBER_COLLECTION_SCHEMAS,
   type MemberCollectionName,
@@ -33,16 +33,17 @@ export function useMemberCollection<Name extends MemberCollectionName>(
       refetchOnMountOrArgChange: false,
     },
   );
-  const outboxEntries = useAppSelector((state) => state.outbox);
+  const collectionPath = `users/${memberId}/${name}`;
+  const outboxEntries = useOutboxEntries(collectionPath);
   const items = useMemo(
     () =>
       applyQueuedWrites<{ id: string }>(
         currentData?.items ?? NO_DOCUMENTS,
         outboxEntries,
-        `users/${memberId}/${name}`,
+        collectionPath,
         MEMBER_COLLECTION_SCHEMAS[name],
       ) as MemberDocument<Name>[],
-    [currentData, outboxEntries, memberId, name],
+    [currentData, outboxEntries, collectionPath, name],
   );
   return { items, error, isFetching, isLoading, currentData: currentData || !memberId ? items : undefined };
 }

@@ -1,6 +1,7 @@
-import { useMemo } from 'react';
+import { useCallback, useDeferredValue, useMemo } from 'react';
 
 import type { QueryState } from './queryState';
+import { useFeedback } from './useFeedback';
 import { useQueuedMessages } from './useQueuedMessages';
 import { useMemberId } from './useSession';
 import { EMPTY_HISTORY, listDisplayedMessages } from '../../models/messageHistory';
@@ -17,28 +18,26 @@ interface Messages {
   messages: DisplayedMessage[];
   hasOlder: boolean;
   isLoadingOlder: boolean;
-  loadOlder(): Promise<void>;
+  loadOlder(): void;
 }
 
 export function useMessages({ id: conversationId, otherReadThrough }: InboxEntry): Messages {
-  const address = { conversationId, memberId: useMemberId() };
+  const { runWithFeedback } = useFeedback();
+  const memberId = useMemberId();
+  const address = useMemo(() => ({ conversationId, memberId }), [conversationId, memberId]);
   const query = useMessageHistoryQuery(address);
   const deleted = useDeletedMessagesQuery(address).currentData?.items;
-  const queued = useQueuedMessages(conversationId);
+  // Deferring lets a new message's request leave before the list renders its bubble.
+  const queued = useDeferredValue(useQueuedMessages(conversationId));
   const [loadOlderMessages, { isLoading }] = useLoadOlderMessagesMutation();
   const { messages: confirmed, hasOlder } = query.currentData ?? EMPTY_HISTORY;
   const messages = useMemo(
     () => listDisplayedMessages({ confirmed, deleted: deleted ?? [], queued, otherReadThrough }),
     [confirmed, deleted, otherReadThrough, queued],
   );
-  return {
-    query,
-    messages,
-    hasOlder,
-    isLoadingOlder: isLoading,
-    async loadOlder() {
-      const cursor = confirmed.at(-1);
-      if (cursor) await loadOlderMessages({ address, cursor }).unwrap();
-    },
-  };
+  const { id, sentAt } = confirmed.at(-1) ?? {};
+  const loadOlder = useCallback(() => {
+    if (id && sentAt) void runWithFeedback(loadOlderMessages({ address, cursor: { id, sentAt } }).unwrap());
+  }, [address, id, loadOlderMessages, runWithFeedback, sentAt]);
+  return { query, messages, hasOlder, isLoadingOlder: isLoading, loadOlder };
 }

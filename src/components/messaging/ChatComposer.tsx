@@ -23,7 +23,7 @@ import { useInputState } from '../ui/useInputState';
 
 const COUNTER_THRESHOLD = MAX_MESSAGE_LENGTH - 200;
 
-interface ChatComposerProps {
+export interface ChatComposerProps {
   replyTarget?: Message;
   onCancelReply(): void;
   onQueued(): void;

@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ChatComposer, type ChatComposerProps } from './ChatComposer';
 import type { InboxEntry } from '../../../models/messaging';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useIsBlocked } from '../../hooks/useIsBlocked';
@@ -16,7 +17,10 @@ import { Notice } from '../ui/Notice';
 import { Row } from '../ui/Stack';
 
 /** Wraps the composer with what the conversation's state calls for, or replaces it when the chat is closed. */
-export function ChatFooter({ entry, children }: { entry: InboxEntry; children: ReactNode }): ReactNode {
+export const ChatFooter = memo(function ChatFooter({
+  entry,
+  ...composerProps
+}: ChatComposerProps & { entry: InboxEntry }): ReactNode {
   const { t } = useTranslation();
   const memberId = useMemberId();
   const isOnline = useIsOnline();
@@ -69,7 +73,7 @@ export function ChatFooter({ entry, children }: { entry: InboxEntry; children: R
           </Row>
         </>
       )}
-      {children}
+      <ChatComposer {...composerProps} />
     </ActionBar>
   );
-}
+});

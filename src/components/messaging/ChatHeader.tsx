@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -13,7 +13,13 @@ import { AppText, ContentText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
 import { Column, Row } from '../ui/Stack';
 
-export function ChatHeader({ entry, isTyping }: { entry: InboxEntry; isTyping: boolean }): ReactNode {
+export const ChatHeader = memo(function ChatHeader({
+  entry,
+  isTyping,
+}: {
+  entry: InboxEntry;
+  isTyping: boolean;
+}): ReactNode {
   const { t } = useTranslation();
   const { otherMember, reasonText } = useEntryLabels(entry);
   return (
@@ -39,6 +45,6 @@ export function ChatHeader({ entry, isTyping }: { entry: InboxEntry; isTyping: b
       </Row>
     </HeaderPanel>
   );
-}
+});
 
 const styles = StyleSheet.create({ texts: { alignItems: 'flex-start' } });

@@ -1,8 +1,10 @@
 import {
   type ComponentProps,
-  type ReactElement,
+  createContext,
+  memo,
   type ReactNode,
   type Ref,
+  useContext,
   useImperativeHandle,
   useMemo,
   useRef,
@@ -10,77 +12,73 @@ import {
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type NativeScrollEvent, StyleSheet, View } from 'react-native';
-import {
-  disableMaintenanceNotice,
-  GiftedChat,
-  type IMessage,
-  Message as GiftedMessage,
-} from 'react-native-gifted-chat';
+import { disableMaintenanceNotice, GiftedChat } from 'react-native-gifted-chat';
 
-import { useChat } from './ChatContext';
 import { ChatDivider } from './ChatDivider';
-import { MessageRow } from './MessageRow';
+import { type ChatItem, ChatItemRow, toChatItems } from './ChatItemRow';
 import type { DisplayedMessage } from '../../../models/messaging';
 import { useFormatter } from '../../hooks/useLanguage';
-import { useMemberId } from '../../hooks/useSession';
 import { SPACING } from '../../theme/tokens';
 import { useActionBarInset } from '../layout/KeyboardSafeView';
-import { IconCircle } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 
 disableMaintenanceNotice();
 
 const JUMP_BUTTON_OFFSET = 300;
 
-/** An item with no `message` is the unread divider. */
-type ChatItem = IMessage & Partial<ComponentProps<typeof MessageRow>>;
 type ListRef = NonNullable<ComponentProps<typeof GiftedChat<ChatItem>>['messagesContainerRef']>;
 
 export interface MessageListHandle {
   scrollToLatest(): void;
 }
 
-interface MessageListProps {
-  ref: Ref<MessageListHandle>;
-  /** Newest first. */
-  messages: DisplayedMessage[];
-  firstUnreadId?: string;
+interface Slots {
   /** Shown above the oldest message. */
-  topContent: ReactElement;
-  footer: ReactElement;
+  topContent: ReactNode;
+  footer: ReactNode;
+}
+
+interface ChatViewProps {
+  ref: Ref<MessageListHandle>;
+  items: ChatItem[];
   onTopReached?(): void;
 }
 
-function toChatItems(messages: DisplayedMessage[], firstUnreadId?: string): ChatItem[] {
-  const messagesById = new Map(messages.map((message) => [message.id, message]));
-  return messages.flatMap((message): ChatItem[] => {
-    const base = { text: '', createdAt: message.sentAt, user: { _id: message.senderId } };
-    const item = {
-      ...base,
-      _id: message.id,
-      message,
-      quotedMessage: messagesById.get(message.replyToId ?? ''),
-    };
-    return message.id === firstUnreadId ? [item, { ...base, _id: 'unread-divider', system: true }] : [item];
-  });
+interface MessageListProps extends Slots, Omit<ChatViewProps, 'items'> {
+  /** Newest first. */
+  messages: DisplayedMessage[];
+  firstUnreadId?: string;
+}
+
+// Gifted Chat renders every cell again when any prop changes, so the slots reach it through a context.
+const SlotContext = createContext<Slots>({ topContent: null, footer: null });
+
+function Slot({ name }: { name: keyof Slots }): ReactNode {
+  return useContext(SlotContext)[name];
 }
 
 export function MessageList({
-  ref,
   messages,
   firstUnreadId,
   topContent,
   footer,
-  onTopReached,
+  ...viewProps
 }: MessageListProps): ReactNode {
+  const items = useMemo(() => toChatItems(messages, firstUnreadId), [messages, firstUnreadId]);
+  return (
+    <SlotContext value={{ topContent, footer }}>
+      <ChatView {...viewProps} items={items} />
+    </SlotContext>
+  );
+}
+
+const ChatView = memo(function ChatView({ ref, items, onTopReached }: ChatViewProps): ReactNode {
   const { t } = useTranslation();
   const { formatDay } = useFormatter();
-  const { startReply } = useChat();
   const actionBarInset = useActionBarInset();
   const listRef = useRef<ListRef['current']>(null);
   const [listTop, setListTop] = useState(0);
   const [isScrolledBack, setIsScrolledBack] = useState(false);
-  const items = useMemo(() => toChatItems(messages, firstUnreadId), [messages, firstUnreadId]);
   const scrollToLatest = (): void => listRef.current?.scrollToOffset({ offset: 0, animated: false });
   useImperativeHandle(ref, () => ({ scrollToLatest }));
 
@@ -88,19 +86,13 @@ export function MessageList({
     <View style={styles.container} onLayout={({ nativeEvent }) => setListTop(nativeEvent.layout.y)}>
       <GiftedChat<ChatItem>
         messages={items}
-        user={{ _id: useMemberId() }}
         messagesContainerRef={listRef as ListRef}
         keyboardAvoidingViewProps={{ keyboardVerticalOffset: listTop - actionBarInset }}
         isDayAnimationEnabled={false}
-        renderAvatar={null}
         renderFooter={() => null}
         renderDay={({ createdAt }) => <ChatDivider tone="neutral" label={formatDay(Number(createdAt))} />}
-        renderSystemMessage={() => <ChatDivider tone="primary" label={t('chat.unreadDivider')} />}
-        renderMessage={(props) => (
-          <GiftedMessage {...props} containerStyle={{ left: styles.row, right: styles.row }} />
-        )}
-        renderBubble={renderBubble}
-        renderInputToolbar={footer}
+        renderMessage={({ currentMessage }) => <ChatItemRow item={currentMessage} />}
+        renderInputToolbar={() => <Slot name="footer" />}
         renderChatFooter={() =>
           isScrolledBack && (
             <View style={styles.jumpButton}>
@@ -113,46 +105,23 @@ export function MessageList({
             </View>
           )
         }
-        reply={{
-          message: null,
-          swipe: {
-            isEnabled: startReply !== undefined,
-            direction: 'left',
-            onSwipe: ({ _id }) => startReply?.(String(_id)),
-            renderAction: () => <IconCircle icon="reply" tone="primary" />,
-          },
-        }}
         listProps={{
-          testID: 'message-list',
-          ListFooterComponent: topContent,
+          ListFooterComponent: <Slot name="topContent" />,
           contentContainerStyle: styles.listContent,
+          windowSize: 3,
           onEndReached: onTopReached,
           onEndReachedThreshold: 0.3,
+          // Gifted Chat passes the native event itself, whatever its types say.
           onScroll: (event) =>
             setIsScrolledBack((event as unknown as NativeScrollEvent).contentOffset.y > JUMP_BUTTON_OFFSET),
         }}
       />
     </View>
   );
-}
-
-function renderBubble({
-  currentMessage: { message, quotedMessage },
-}: {
-  currentMessage: ChatItem;
-}): ReactNode {
-  return message && <MessageRow message={message} quotedMessage={quotedMessage} />;
-}
+});
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
   listContent: { paddingTop: SPACING.sm },
-  row: {
-    alignSelf: 'stretch',
-    maxWidth: '100%',
-    marginLeft: 0,
-    marginRight: 0,
-    paddingHorizontal: SPACING.md,
-  },
   jumpButton: { position: 'absolute', bottom: SPACING.md, end: SPACING.lg },
 });

@@ -1,8 +1,7 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
-import { memo, type ReactNode, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { shallowEqual } from 'react-redux';
 
 import { FailedMessageActions } from './FailedMessageActions';
 import { MessageBubble } from './MessageBubble';
@@ -21,7 +20,7 @@ interface MessageRowProps {
   quotedMessage?: Message;
 }
 
-function UnmemoizedMessageRow({ message, quotedMessage }: MessageRowProps): ReactNode {
+export function MessageRow({ message, quotedMessage }: MessageRowProps): ReactNode {
   const { t } = useTranslation();
   const { showDialog } = useFeedback();
   const [translationCount, setTranslationCount] = useState(0);
@@ -65,12 +64,5 @@ function UnmemoizedMessageRow({ message, quotedMessage }: MessageRowProps): Reac
     </Column>
   );
 }
-
-/** Each snapshot makes new message objects, so rows are compared by value. */
-export const MessageRow = memo(
-  UnmemoizedMessageRow,
-  (previous, next) =>
-    shallowEqual(previous.message, next.message) && shallowEqual(previous.quotedMessage, next.quotedMessage),
-);
 
 const styles = StyleSheet.create({ ownRow: { flexDirection: 'row-reverse' } });

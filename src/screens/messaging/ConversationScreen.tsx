@@ -1,10 +1,9 @@
-import { type ReactElement, type ReactNode, useMemo, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { findFirstUnread } from '../../../models/messageHistory';
 import type { InboxEntry } from '../../../models/messaging';
 import { QueryScreen } from '../../components/layout/QueryScreen';
-import { ChatComposer } from '../../components/messaging/ChatComposer';
 import { ChatContext } from '../../components/messaging/ChatContext';
 import { ChatFooter } from '../../components/messaging/ChatFooter';
 import { ChatHeader } from '../../components/messaging/ChatHeader';
@@ -13,7 +12,6 @@ import { MessageList, type MessageListHandle } from '../../components/messaging/
 import { useEntryLabels } from '../../components/messaging/useEntryLabels';
 import { QueryPlaceholder } from '../../components/states/QueryView';
 import { Button } from '../../components/ui/Button';
-import { useFeedback } from '../../hooks/useFeedback';
 import { useInboxEntry } from '../../hooks/useInboxEntry';
 import { useMessages } from '../../hooks/useMessages';
 import { useReadMarker } from '../../hooks/useReadMarker';
@@ -33,7 +31,6 @@ export function ConversationScreen({ route }: ScreenProps<'Conversation'>): Reac
 function Conversation({ entry }: { entry: InboxEntry }): ReactNode {
   const { t } = useTranslation();
   const memberId = useMemberId();
-  const { runWithFeedback } = useFeedback();
   const listRef = useRef<MessageListHandle>(null);
   const [replyToId, setReplyToId] = useState<string>();
   const { query, messages, hasOlder, isLoadingOlder, loadOlder } = useMessages(entry);
@@ -57,7 +54,6 @@ function Conversation({ entry }: { entry: InboxEntry }): ReactNode {
     }),
     [entry.id, entry.isOpen, otherMemberName],
   );
-  const requestOlder = (): void => void runWithFeedback(loadOlder());
 
   function renderTopContent(): ReactElement {
     if (!query.currentData) return <QueryPlaceholder query={query} />;
@@ -68,15 +64,16 @@ function Conversation({ entry }: { entry: InboxEntry }): ReactNode {
         variant="text"
         isCompact
         isLoading={isLoadingOlder}
-        onPress={requestOlder}
+        onPress={loadOlder}
       />
     );
   }
 
-  function handleQueued(): void {
-    setReplyToId(undefined);
+  const cancelReply = useCallback(() => setReplyToId(undefined), []);
+  const handleQueued = useCallback(() => {
+    cancelReply();
     listRef.current?.scrollToLatest();
-  }
+  }, [cancelReply]);
 
   return (
     <ChatContext value={chat}>
@@ -86,15 +83,14 @@ function Conversation({ entry }: { entry: InboxEntry }): ReactNode {
         messages={messages}
         firstUnreadId={firstUnread?.id}
         topContent={renderTopContent()}
-        onTopReached={hasOlder && !isLoadingOlder ? requestOlder : undefined}
+        onTopReached={hasOlder && !isLoadingOlder ? loadOlder : undefined}
         footer={
-          <ChatFooter entry={entry}>
-            <ChatComposer
-              replyTarget={messages.find(({ id }) => id === replyToId)}
-              onCancelReply={() => setReplyToId(undefined)}
-              onQueued={handleQueued}
-            />
-          </ChatFooter>
+          <ChatFooter
+            entry={entry}
+            replyTarget={messages.find(({ id }) => id === replyToId)}
+            onCancelReply={cancelReply}
+            onQueued={handleQueued}
+          />
         }
       />
     </ChatContext>

@@ -2,7 +2,7 @@ import { doc, limit, onSnapshot } from 'firebase/firestore';
 import type { z } from 'zod';
 
 import { getBackend } from './backend';
-import { buildQuery, parseSnapshot, parseSnapshots } from './snapshots';
+import { buildQuery, parseSnapshot } from './snapshots';
 import type { QuerySpec } from '../../../models/querySpec';
 
 // The listeners skip snapshots from Firestore's memory cache: offline they are empty, and would replace
@@ -48,15 +48,20 @@ export function watchDocuments<T>(
   observer: Observer<LiveList<T>>,
   { maxCount, omitsPendingWrites = false }: ListOptions = {},
 ): Unsubscribe {
+  const itemsById = new Map<string, T | null>();
   return onSnapshot(
     maxCount ? buildQuery(spec, limit(maxCount)) : buildQuery(spec),
     LISTEN_OPTIONS,
-    ({ docs, metadata }) => {
-      if (metadata.fromCache) return;
-      const included = omitsPendingWrites
-        ? docs.filter((snapshot) => !snapshot.metadata.hasPendingWrites)
-        : docs;
-      observer.onValue({ items: parseSnapshots(included, schema), isFull: docs.length === maxCount });
+    (snapshot) => {
+      // Only changed documents are parsed, so an update costs the same in a list of any length.
+      for (const { type, doc: changed } of snapshot.docChanges(LISTEN_OPTIONS)) {
+        if (type === 'removed' || (omitsPendingWrites && changed.metadata.hasPendingWrites))
+          itemsById.delete(changed.id);
+        else itemsById.set(changed.id, parseSnapshot(changed, schema));
+      }
+      if (snapshot.metadata.fromCache) return;
+      const items = snapshot.docs.flatMap(({ id }) => itemsById.get(id) ?? []);
+      observer.onValue({ items, isFull: snapshot.size === maxCount });
     },
     observer.onError,
   );
