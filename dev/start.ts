@@ -2,13 +2,14 @@ import { once } from 'node:events';
 import { mkdirSync } from 'node:fs';
 import path from 'node:path';
 
-import { APP_ORIGIN, APP_PORT } from './emulatorConfig';
 import { runCommand } from '../scripts/runCommand';
+
+import { APP_ORIGIN, APP_PORT } from './emulatorConfig';
 import { addSampleData } from './samples/addSampleData';
 import { SAMPLE_MEMBERS } from './samples/members';
-import { postToCallable } from './stack/emulatorApi';
 import { startProcess, stopProcesses, stopProcessesOnSignal, waitForServer } from './stack/processes';
 import { startEmulators } from './stack/startEmulators';
+import { startWorkers } from './stack/startWorkers';
 
 const DATA_DIRECTORY = path.resolve('dev/.emulator-data');
 
@@ -35,11 +36,7 @@ async function runDevelopmentStack(): Promise<void> {
   const expo = startProcess('expo', ['start', 'dev/app', '--port', String(APP_PORT), ...hostArgs], {
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_NO_METRO_LAZY: '1' },
   });
-  await Promise.all([
-    waitForServer(expo, async () => (await fetch(APP_ORIGIN)).ok),
-    // A function's first call takes seconds in the emulator. These empty calls only start the workers.
-    ...['getSignInOptions', 'requestSignInCode', 'signInWithCode'].map((name) => postToCallable(name)),
-  ]);
+  await Promise.all([waitForServer(expo, async () => (await fetch(APP_ORIGIN)).ok), startWorkers()]);
   printInstructions();
   await Promise.race([once(emulators, 'exit'), once(expo, 'exit')]);
 }

@@ -1,4 +1,5 @@
 import { runCommand } from '../scripts/runCommand';
+
 import { runProcess, stopProcesses, stopProcessesOnSignal } from './stack/processes';
 import { startEmulators } from './stack/startEmulators';
 

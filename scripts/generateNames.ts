@@ -3,9 +3,10 @@ import { writeFileSync } from 'node:fs';
 import { countries as countryCodes } from 'country-flag-icons';
 import { codes as listCurrencyCodes } from 'currency-codes';
 
-import { runCommand } from './runCommand';
 import { INTERFACE_LANGUAGES } from '../models/languages';
 import { countryCodeSchema } from '../models/primitives';
+
+import { runCommand } from './runCommand';
 
 /** The languages that a member can list on their profile. */
 const LANGUAGE_CODES =

@@ -1,8 +1,9 @@
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 
-import { createEmulatorBackend } from './createEmulatorBackend';
 import { App } from '../../App';
+
+import { createEmulatorBackend } from './createEmulatorBackend';
 
 const backend = createEmulatorBackend();
 registerRootComponent(() => createElement(App, { backend }));

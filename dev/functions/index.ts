@@ -1,6 +1,7 @@
 import { createFunctions } from '../../functions/src/createFunctions';
 import { createProviders } from '../../functions/src/providers/createProviders';
 import { APP_ORIGIN } from '../emulatorConfig';
+
 import { recordMessage } from './messageLog';
 import { phrasebookTranslator } from './phrasebookTranslator';
 import { sampleRateFeed } from './sampleRateFeed';

@@ -1,10 +1,11 @@
-import guidePhrases from './guidePhrases.json';
-import phrasebook from './phrasebook.json';
 import type { Translator } from '../../functions/src/providers/types';
 import { AppError } from '../../models/errors';
 import { INTERFACE_LANGUAGES, LANGUAGE_INFO } from '../../models/languages';
 import { foldText } from '../../models/text';
 import { AUTO_DETECT } from '../../models/translation';
+
+import guidePhrases from './guidePhrases.json';
+import phrasebook from './phrasebook.json';
 
 const PHRASES: Record<string, string>[] = [...phrasebook, ...guidePhrases];
 

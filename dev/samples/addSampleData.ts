@@ -1,8 +1,9 @@
+import { getRef } from '../../functions/src/shared/database';
+
 import { addCommunityPosts } from './community';
 import { addListings } from './listings';
 import { addMember, SAMPLE_MEMBERS } from './members';
 import { addMentorChat, addMentorRequest } from './mentoring';
-import { getRef } from '../../functions/src/shared/database';
 
 /** Runs once per data directory, so that a developer's later changes are kept. Triggers derive the rest. */
 export async function addSampleData(): Promise<void> {

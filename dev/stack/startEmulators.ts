@@ -5,9 +5,10 @@ import { initializeApp } from 'firebase-admin/app';
 
 import { storeRates } from '../../functions/src/rates/createRateRefresh';
 import { APP_PORT, EMULATORS, PROJECT_ID } from '../emulatorConfig';
+import { sampleRateFeed } from '../functions/sampleRateFeed';
+
 import { postToCallable, setEmulatorEnvironment, withoutTriggers } from './emulatorApi';
 import { requireCommand, requireFreePort, runProcess, startProcess, waitForServer } from './processes';
-import { sampleRateFeed } from '../functions/sampleRateFeed';
 
 /** Printed for every call and worker, these would bury the sign-in codes. */
 const ROUTINE_LOG_LINE = /Callable request verification passed|Serving at port|[┌│├└]/;

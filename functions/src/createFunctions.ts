@@ -1,5 +1,7 @@
 import { initializeApp } from 'firebase-admin/app';
 
+import type { CallName } from '../../models/calls';
+
 import { communityFunctions } from './community/communityFunctions';
 import { contentFunctions } from './content/contentFunctions';
 import { deletionFunctions } from './deletion/deletionFunctions';
@@ -15,7 +17,6 @@ import type { Callables } from './shared/callable';
 import { createMethodFunctions } from './signIn/createMethodFunctions';
 import { createSignInFunctions } from './signIn/createSignInFunctions';
 import { createTranslationFunctions } from './translation/createTranslationFunctions';
-import type { CallName } from '../../models/calls';
 
 /** Builds every Cloud Function around the given outside services. */
 export function createFunctions(providers: Providers): Callables<CallName> & Record<string, unknown> {

@@ -1,5 +1,6 @@
 import type { GlossaryTerm } from '../content';
 import { foldText } from '../text';
+
 import { tokenize } from './terms';
 import type { Vocabulary } from './Vocabulary';
 

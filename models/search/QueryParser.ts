@@ -1,5 +1,6 @@
 import type { Country } from '../content';
 import { foldText } from '../text';
+
 import { EQUIVALENT_WORDS } from './lexicon/equivalentWords';
 import { STOP_WORDS } from './lexicon/stopWords';
 import { THESAURUS } from './lexicon/thesaurus';

@@ -1,4 +1,5 @@
 import type { CountryPack, GlossaryTerm } from '../content';
+
 import { type ArticleMatch, listArticles, toDocumentFields } from './articleDocuments';
 import { GlossaryIndex } from './GlossaryIndex';
 import { QueryParser } from './QueryParser';

@@ -1,6 +1,7 @@
 import SearchableMap from 'minisearch/SearchableMap';
 
 import { foldText } from '../text';
+
 import { foldUmlautDigraphs, listTranspositions, toPhoneticKey } from './spelling';
 import { tokenize, toTerm } from './terms';
 

@@ -1,4 +1,5 @@
 import type { Benefit, CountryPack, GlossaryTerm, Guide, ScamArticle } from '../content';
+
 import { toPairTerms } from './terms';
 import type { Vocabulary } from './Vocabulary';
 

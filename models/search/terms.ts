@@ -1,6 +1,7 @@
 import { stemmer } from 'stemmer';
 
 import { foldText } from '../text';
+
 import { EQUIVALENT_WORDS } from './lexicon/equivalentWords';
 import { parseWordList } from './lexicon/parseList';
 import { STOP_WORDS } from './lexicon/stopWords';

@@ -1,5 +1,8 @@
 import * as flagSvgs from 'country-flag-icons/string/3x2';
 
+import type { CountryPack, ScamArticle } from '../../models/content';
+import { countryCodeSchema } from '../../models/primitives';
+
 import { ContentReader } from './ContentReader';
 import {
   benefitFileSchema,
@@ -10,8 +13,6 @@ import {
   scamFileSchema,
 } from './fileSchemas';
 import { findReferenceProblems } from './findReferenceProblems';
-import type { CountryPack, ScamArticle } from '../../models/content';
-import { countryCodeSchema } from '../../models/primitives';
 
 const GLOBAL_SCOPE = 'global';
 const COUNTRY_ENTRY_NAMES = ['country.yaml', 'glossary.yaml', 'journey.yaml', 'guides', 'benefits', 'scams'];

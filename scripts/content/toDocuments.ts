@@ -1,7 +1,8 @@
 import { type DocumentData, Timestamp } from 'firebase-admin/firestore';
 
-import type { Content } from './loadContent';
 import { PACK_COLLECTIONS } from '../../models/content';
+
+import type { Content } from './loadContent';
 
 /** Returns every document's data by its Firestore path. */
 export function toDocuments({ packs, globalScamArticles }: Content): Map<string, DocumentData> {

@@ -1,8 +1,9 @@
-import type { QueryState } from './queryState';
-import { useCountryCode } from './useSession';
 import type { CountryPack } from '../../models/content';
 import { SHARED_DATA_OPTIONS } from '../store/api/api';
 import { useCountryPackQuery } from '../store/contentApi';
+
+import type { QueryState } from './queryState';
+import { useCountryCode } from './useSession';
 
 export function useCountryPack(countryCode: string): QueryState<CountryPack> {
   return useCountryPackQuery(countryCode, SHARED_DATA_OPTIONS);

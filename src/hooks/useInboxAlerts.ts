@@ -1,8 +1,9 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 
-import { useOptionalMemberId } from './useSession';
 import type { InboxEntry } from '../../models/messaging';
 import { useInboxAlertsQuery } from '../store/inboxApi';
+
+import { useOptionalMemberId } from './useSession';
 
 /** The unread conversations that are not muted, archived or requests, newest first. */
 export function useInboxAlerts(): InboxEntry[] | undefined {

@@ -1,7 +1,8 @@
-import type { QueryState } from './queryState';
-import { useMemberId } from './useSession';
 import { INBOX_PAGE_SIZE, type InboxEntry } from '../../models/messaging';
 import { useInboxEntryQuery, useInboxQuery } from '../store/inboxApi';
+
+import type { QueryState } from './queryState';
+import { useMemberId } from './useSession';
 
 export function useInboxEntry(conversationId: string): QueryState<InboxEntry | null> {
   const memberId = useMemberId();

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { useFeedback } from './useFeedback';
-import { useLanguage } from './useLanguage';
 import { INTERFACE_LANGUAGES, type InterfaceLanguage, LANGUAGE_INFO } from '../../models/languages';
 import { activateLanguage } from '../i18n/i18n';
 import { useAppDispatch } from '../store/hooks';
 import { setPreferences } from '../store/preferencesSlice';
+
+import { useFeedback } from './useFeedback';
+import { useLanguage } from './useLanguage';
 
 export function useLanguageMenu(): { languageName: string; openLanguageMenu(): void } {
   const { t } = useTranslation();

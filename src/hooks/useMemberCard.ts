@@ -1,10 +1,11 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useTranslation } from 'react-i18next';
 
-import { useOptionalMemberId } from './useSession';
 import type { MemberCard } from '../../models/member';
 import { SHARED_DATA_OPTIONS } from '../store/api/api';
 import { useMemberCardQuery, useProfileQuery } from '../store/memberApi';
+
+import { useOptionalMemberId } from './useSession';
 
 /** Always returns a card to show. A `null` id is a deleted member. */
 export function useMemberCard(memberId: string | null): MemberCard {

@@ -2,15 +2,16 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { useMemo } from 'react';
 import type { z } from 'zod';
 
-import type { QueryState } from './queryState';
-import { useOutboxEntries } from './useOutboxEntries';
-import { useOptionalMemberId } from './useSession';
 import { applyQueuedWrites } from '../../models/writes';
 import {
   MEMBER_COLLECTION_SCHEMAS,
   type MemberCollectionName,
   useMemberCollectionQuery,
 } from '../store/memberApi';
+
+import type { QueryState } from './queryState';
+import { useOutboxEntries } from './useOutboxEntries';
+import { useOptionalMemberId } from './useSession';
 
 type MemberDocument<Name extends MemberCollectionName> = z.infer<(typeof MEMBER_COLLECTION_SCHEMAS)[Name]>;
 

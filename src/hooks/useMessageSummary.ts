@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { useMemberCollection } from './useMemberCollection';
 import type { MessageKind } from '../../models/messaging';
+
+import { useMemberCollection } from './useMemberCollection';
 
 interface MessageSummary {
   isReported: boolean;

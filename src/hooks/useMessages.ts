@@ -1,9 +1,5 @@
 import { useCallback, useDeferredValue, useMemo } from 'react';
 
-import type { QueryState } from './queryState';
-import { useFeedback } from './useFeedback';
-import { useQueuedMessages } from './useQueuedMessages';
-import { useMemberId } from './useSession';
 import { EMPTY_HISTORY, listDisplayedMessages } from '../../models/messageHistory';
 import type { DisplayedMessage, InboxEntry } from '../../models/messaging';
 import {
@@ -11,6 +7,11 @@ import {
   useLoadOlderMessagesMutation,
   useMessageHistoryQuery,
 } from '../store/messageApi';
+
+import type { QueryState } from './queryState';
+import { useFeedback } from './useFeedback';
+import { useQueuedMessages } from './useQueuedMessages';
+import { useMemberId } from './useSession';
 
 interface Messages {
   query: QueryState<unknown>;

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { useMemberId } from './useSession';
 import { useFindConversationMutation } from '../store/inboxApi';
+
+import { useMemberId } from './useSession';
 
 interface ConversationOpener {
   openConversation(otherMemberId: string): Promise<void>;

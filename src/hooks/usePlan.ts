@@ -1,10 +1,11 @@
 import { useMemo } from 'react';
 
-import { useMemberCollection } from './useMemberCollection';
 import type { CountryPack } from '../../models/content';
 import { EMPTY_MOVE, type Move } from '../../models/journey';
 import { buildPlan, type Plan } from '../../models/plan';
 import { useAppSelector } from '../store/hooks';
+
+import { useMemberCollection } from './useMemberCollection';
 
 export function useMove(countryCode: string): Move {
   const guestMove = useAppSelector((state) => state.preferences.guestMoves[countryCode]);

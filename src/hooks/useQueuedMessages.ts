@@ -1,8 +1,9 @@
 import { useMemo } from 'react';
 
-import { useOutboxEntries } from './useOutboxEntries';
 import { type DisplayedMessage, messageSchema } from '../../models/messaging';
 import { listQueuedWrites } from '../../models/writes';
+
+import { useOutboxEntries } from './useOutboxEntries';
 
 /** The conversation's messages that are in the outbox, oldest first. */
 export function useQueuedMessages(conversationId: string): DisplayedMessage[] {

@@ -3,8 +3,9 @@ import * as Speech from 'expo-speech';
 import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useFeedback } from './useFeedback';
 import { hasVoiceFor } from '../services/device/voices';
+
+import { useFeedback } from './useFeedback';
 
 interface ReadAloud {
   isSpeaking: boolean;

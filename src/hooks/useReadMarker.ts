@@ -2,9 +2,10 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
-import { useMemberId } from './useSession';
 import { type InboxEntry, isReadThrough, type Message } from '../../models/messaging';
 import { updateChatState } from '../services/messages';
+
+import { useMemberId } from './useSession';
 
 function watchAppState(onChange: () => void): () => void {
   const subscription = AppState.addEventListener('change', onChange);

@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useFeedback } from './useFeedback';
 import { isRetryable } from '../../models/errors';
 import { toErrorInfo } from '../services/firebase/toErrorInfo';
+
+import { useFeedback } from './useFeedback';
 
 /** Runs a call that has no form. A failure opens a dialog, with Retry when that can help. */
 export function useRetryableAction(action: () => Promise<void>): {

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { type DialogAction, useFeedback } from './useFeedback';
-import { useMemberAction } from './useMemberAction';
 import { REPORT_REASONS, type ReportTarget } from '../../models/reports';
 import { sendReport, setBlocked } from '../store/memberThunks';
+
+import { type DialogAction, useFeedback } from './useFeedback';
+import { useMemberAction } from './useMemberAction';
 
 interface SafetyActions {
   createReportAction(target: ReportTarget): DialogAction;

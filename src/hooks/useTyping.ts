@@ -1,8 +1,9 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
-import { useMemberId } from './useSession';
 import { isDeviceOnline } from '../services/device/connection';
 import { sendTypingMark, watchTypingMarks } from '../services/messages';
+
+import { useMemberId } from './useSession';
 
 const MARK_INTERVAL_MS = 4000;
 const INDICATOR_DURATION_MS = MARK_INTERVAL_MS + 1500;

@@ -1,7 +1,8 @@
-import { getNames, i18n, type NameKind } from './i18n';
 import { countDaysBetween, getToday, toCalendarDate, toLocalDate } from '../../models/dates';
 import { type InterfaceLanguage, LANGUAGE_INFO } from '../../models/languages';
 import type { CalendarDate } from '../../models/primitives';
+
+import { getNames, i18n, type NameKind } from './i18n';
 
 export interface Option<T extends string = string> {
   value: T;

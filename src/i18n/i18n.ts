@@ -4,10 +4,11 @@ import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
+import { type InterfaceLanguage, interfaceLanguageSchema } from '../../models/languages';
+
 import { applyPlatformLanguage } from './direction';
 import englishTexts from './locales/en.json';
 import englishNames from './names/en.json';
-import { type InterfaceLanguage, interfaceLanguageSchema } from '../../models/languages';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -2,13 +2,14 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useOptionalCountryCode } from '../hooks/useSession';
+import { HomeScreen } from '../screens/home/HomeScreen';
+import { WelcomeScreen } from '../screens/onboarding/WelcomeScreen';
+
 import { deferScreen } from './deferScreen';
 import { type RouteAccess, RouteGuard } from './RouteGuard';
 import { TabBar } from './TabBar';
 import type { TabParamList } from './types';
-import { useOptionalCountryCode } from '../hooks/useSession';
-import { HomeScreen } from '../screens/home/HomeScreen';
-import { WelcomeScreen } from '../screens/onboarding/WelcomeScreen';
 
 const Tabs = createBottomTabNavigator<TabParamList>();
 

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { navigationRef } from './navigationRef';
 import type { InboxEntry } from '../../models/messaging';
 import { InboxSummary } from '../components/messaging/InboxSummary';
 import { Card } from '../components/ui/Card';
@@ -11,6 +10,8 @@ import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useInboxAlerts } from '../hooks/useInboxAlerts';
 import { createThemedStyles } from '../theme/themedStyles';
 import { SHADOW, SPACING } from '../theme/tokens';
+
+import { navigationRef } from './navigationRef';
 
 const BANNER_DURATION_MS = 4000;
 

@@ -3,6 +3,10 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ComponentType, type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useLayoutDirection } from '../components/ui/DirectionView';
+import { createNavigationTheme } from '../theme/libraryThemes';
+import { useIsDark, usePalette } from '../theme/themedStyles';
+
 import { linking } from './linking';
 import { MainTabs } from './MainTabs';
 import { MessageBanner } from './MessageBanner';
@@ -11,9 +15,6 @@ import { RouteGuard } from './RouteGuard';
 import { ROUTE_NAMES, ROUTES } from './routes';
 import { SignInGateProvider } from './SignInGateProvider';
 import type { RootParamList } from './types';
-import { useLayoutDirection } from '../components/ui/DirectionView';
-import { createNavigationTheme } from '../theme/libraryThemes';
-import { useIsDark, usePalette } from '../theme/themedStyles';
 
 const Stack = createNativeStackNavigator<RootParamList>();
 

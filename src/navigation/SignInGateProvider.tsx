@@ -1,10 +1,11 @@
 import { type ReactNode, useMemo, useRef } from 'react';
 import { useStore } from 'react-redux';
 
-import { navigationRef } from './navigationRef';
 import { type SignInGate, SignInGateContext, type SignInReason } from '../hooks/useSignInGate';
 import { hasRecentSignIn } from '../services/firebase/auth';
 import type { RootState } from '../store/createStore';
+
+import { navigationRef } from './navigationRef';
 
 export function SignInGateProvider({ children }: { children: ReactNode }): ReactNode {
   const store = useStore<RootState>();

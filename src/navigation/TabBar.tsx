@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { TabParamList } from './types';
 import { AppText } from '../components/ui/AppText';
 import { CountBadge } from '../components/ui/CountBadge';
 import { GradientFill } from '../components/ui/GradientFill';
@@ -12,6 +11,8 @@ import { Touchable } from '../components/ui/Touchable';
 import { useInboxAlerts } from '../hooks/useInboxAlerts';
 import { createThemedStyles } from '../theme/themedStyles';
 import { RADIUS, SHADOW, SPACING } from '../theme/tokens';
+
+import type { TabParamList } from './types';
 
 const CENTER_BUTTON_SIZE = 55;
 /** Five labels share the width, so they grow less than other text, as in the system's own tab bars. */

@@ -1,9 +1,10 @@
 import type { ComponentType } from 'react';
 
+import { CountryPickerScreen } from '../screens/onboarding/CountryPickerScreen';
+
+import { ConversationScreen, deferScreen } from './deferScreen';
 import type { RouteAccess } from './RouteGuard';
 import type { RootParamList, ScreenProps } from './types';
-import { CountryPickerScreen } from '../screens/onboarding/CountryPickerScreen';
-import { ConversationScreen, deferScreen } from './deferScreen';
 
 type RouteName = Exclude<keyof RootParamList, 'Main'>;
 

@@ -1,9 +1,10 @@
+import { AppError, type ErrorInfo, isRetryable } from '../../models/errors';
+import { type DocumentWrite, type OutboxEntry, outboxEntrySchema } from '../../models/writes';
+
 import { toErrorInfo } from './firebase/toErrorInfo';
 import { commitWrites } from './firebase/writes';
 import { countBytes, listKeys, parseStoredJson, readTexts, removeKeys } from './storage/keyValue';
 import { writeDurably } from './storage/writeDurably';
-import { AppError, type ErrorInfo, isRetryable } from '../../models/errors';
-import { type DocumentWrite, type OutboxEntry, outboxEntrySchema } from '../../models/writes';
 
 const MAX_ENTRY_COUNT = 500;
 const MAX_OUTBOX_BYTES = 1_300_000;

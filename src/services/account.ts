@@ -1,9 +1,10 @@
+import { type Account, accountSchema } from '../../models/member';
+
 import { startAuthSession } from './firebase/auth';
 import { callFunction } from './firebase/callFunction';
 import { type Unsubscribe, watchDocument } from './firebase/listeners';
 import { reconnectFirestore } from './firebase/reconnect';
 import { toErrorInfo } from './firebase/toErrorInfo';
-import { type Account, accountSchema } from '../../models/member';
 
 let pendingRenewal: Promise<void> | null = null;
 

@@ -1,4 +1,3 @@
-import { fetchDocument, fetchDocuments } from './firebase/reads';
 import {
   benefitSchema,
   type CountryPack,
@@ -10,6 +9,8 @@ import {
 } from '../../models/content';
 import { AppError } from '../../models/errors';
 import { queryByFields } from '../../models/querySpec';
+
+import { fetchDocument, fetchDocuments } from './firebase/reads';
 
 /** Costs one read while `currentPack` has the server's content version. */
 export async function fetchCountryPack(countryCode: string, currentPack?: CountryPack): Promise<CountryPack> {

@@ -1,10 +1,11 @@
-import { fetchVisibleDocument } from './firebase/reads';
-import { withTimeout } from './firebase/withTimeout';
-import { commitWrites, saveWrites } from './firebase/writes';
 import type { JobForm } from '../../models/jobs';
 import type { ListingCollection } from '../../models/listings';
 import { type EditableStay, type StayForm, stayPhotoSchema, staySchema } from '../../models/stays';
 import type { DocumentWrite } from '../../models/writes';
+
+import { fetchVisibleDocument } from './firebase/reads';
+import { withTimeout } from './firebase/withTimeout';
+import { commitWrites, saveWrites } from './firebase/writes';
 
 const PHOTO_UPLOAD_TIMEOUT_MS = 60_000;
 

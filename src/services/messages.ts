@@ -1,8 +1,5 @@
 import { z } from 'zod';
 
-import { type Observer, type Unsubscribe, watchDocument, watchDocuments } from './firebase/listeners';
-import { fetchPage } from './firebase/reads';
-import { createId, saveWrites } from './firebase/writes';
 import type { MessageHistory } from '../../models/messageHistory';
 import {
   type ChatState,
@@ -14,6 +11,10 @@ import type { PickedPhoto } from '../../models/photos';
 import { timestampSchema } from '../../models/primitives';
 import { queryMessages } from '../../models/queries';
 import type { DocumentWrite } from '../../models/writes';
+
+import { type Observer, type Unsubscribe, watchDocument, watchDocuments } from './firebase/listeners';
+import { fetchPage } from './firebase/reads';
+import { createId, saveWrites } from './firebase/writes';
 
 export interface OutgoingMessage {
   conversationId: string;

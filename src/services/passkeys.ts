@@ -1,9 +1,10 @@
 import type { create, get } from 'react-native-passkeys';
 
-import { callFunction } from './firebase/callFunction';
-import { type SignInResult, signInWithToken } from './profile';
 import { AppError } from '../../models/errors';
 import type { PasskeyProof } from '../../models/signIn';
+
+import { callFunction } from './firebase/callFunction';
+import { type SignInResult, signInWithToken } from './profile';
 
 /** The JSON round trip drops the credential's methods, which a callable cannot carry. */
 async function readCredential(prompt: Promise<object | null>): Promise<PasskeyProof['credential']> {

@@ -1,5 +1,6 @@
-import { saveWrites } from './firebase/writes';
 import type { PostCollection, ReplyForm, ThreadForm, TipForm } from '../../models/community';
+
+import { saveWrites } from './firebase/writes';
 
 type PostDraft = { id: string; isNew: boolean; authorId: string } & (
   | { collection: 'tips'; form: TipForm; parent: { countryCode: string } }

@@ -1,9 +1,10 @@
-import { startAuthSession } from './firebase/auth';
-import { fetchDocument } from './firebase/reads';
-import { createId, saveWrites } from './firebase/writes';
 import type { SessionToken } from '../../models/calls';
 import { type Profile, type ProfileForm, profileSchema } from '../../models/member';
 import type { DocumentWrite } from '../../models/writes';
+
+import { startAuthSession } from './firebase/auth';
+import { fetchDocument } from './firebase/reads';
+import { createId, saveWrites } from './firebase/writes';
 
 export interface SignInResult {
   memberId: string;

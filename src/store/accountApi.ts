@@ -8,6 +8,7 @@ import { callFunction } from '../services/firebase/callFunction';
 import { fetchDocuments } from '../services/firebase/reads';
 import { addPasskey, signInWithPasskey } from '../services/passkeys';
 import { createProfile, signInWithToken } from '../services/profile';
+
 import { api } from './api/api';
 import { defineCachedQuery } from './api/cachedQuery';
 import { defineCall, defineMutation } from './api/requests';

@@ -5,6 +5,7 @@ import type { Topic } from '../../models/content';
 import { queryNewTips, queryReplies, queryThreads, queryTopTips } from '../../models/queries';
 import { fetchPage } from '../services/firebase/reads';
 import { deletePost, savePost } from '../services/posts';
+
 import { api } from './api/api';
 import { defineCachedQuery } from './api/cachedQuery';
 import { defineDocumentQuery } from './api/documentQuery';

@@ -1,6 +1,7 @@
+import { reconnectFirestore } from '../services/firebase/reconnect';
+
 import { api } from './api/api';
 import type { AppThunk } from './createStore';
-import { reconnectFirestore } from '../services/firebase/reconnect';
 
 /** Restarts the connection, which resumes the outbox and the listeners, and reloads every query in use. */
 export function resynchronize(): AppThunk {

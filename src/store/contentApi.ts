@@ -3,9 +3,10 @@ import { z } from 'zod';
 import { countryPackSchema, countrySchema, guideSchema } from '../../models/content';
 import { queryByFields } from '../../models/querySpec';
 import { fetchCountryPack } from '../services/countryPack';
+import { fetchDocuments, fetchVisibleDocument } from '../services/firebase/reads';
+
 import { api } from './api/api';
 import { defineCachedQuery } from './api/cachedQuery';
-import { fetchDocuments, fetchVisibleDocument } from '../services/firebase/reads';
 
 const guideSummarySchema = guideSchema.pick({
   id: true,

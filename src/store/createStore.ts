@@ -2,6 +2,7 @@ import { type Action, combineSlices, configureStore, type ThunkAction } from '@r
 
 import type { DeviceState } from '../../models/deviceState';
 import type { Outbox } from '../services/Outbox';
+
 import { api } from './api/api';
 import { draftsSlice } from './draftsSlice';
 import { outboxSlice } from './outboxSlice';

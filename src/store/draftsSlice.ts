@@ -1,7 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { clearPersonalState } from './preferencesSlice';
 import type { DeviceState } from '../../models/deviceState';
+
+import { clearPersonalState } from './preferencesSlice';
 
 const initialState: DeviceState['drafts'] = {};
 

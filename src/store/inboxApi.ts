@@ -3,6 +3,7 @@ import { queryInbox, queryInboxAlerts } from '../../models/queries';
 import { queryByFields } from '../../models/querySpec';
 import { type LiveList, watchDocument, watchDocuments } from '../services/firebase/listeners';
 import { type ChatAddress, updateChatState } from '../services/messages';
+
 import { api } from './api/api';
 import { createLiveListSchema, defineLiveQuery, waitForValue } from './api/liveQuery';
 import { defineMutation } from './api/requests';

@@ -1,10 +1,11 @@
-import type { AppThunk } from './createStore';
-import { queueMemberWrites } from './outboxThunks';
-import { updateGuestMove } from './preferencesSlice';
 import type { Move, OwnItemForm } from '../../models/journey';
 import type { PlanItem } from '../../models/plan';
 import type { DocumentWrite } from '../../models/writes';
 import { createId } from '../services/firebase/writes';
+
+import type { AppThunk } from './createStore';
+import { queueMemberWrites } from './outboxThunks';
+import { updateGuestMove } from './preferencesSlice';
 
 function buildMoveWrite(countryCode: string, changes: Partial<Move>): DocumentWrite {
   return { operation: 'merge', path: `moves/${countryCode}`, data: changes };

@@ -3,6 +3,7 @@ import { jobSchema } from '../../models/jobs';
 import { queryOpenJobs, queryOpenStays, queryOwnJobs, queryOwnStays } from '../../models/queries';
 import { staySchema } from '../../models/stays';
 import { fetchEditableStay, saveJob, saveStay, setListingStatus } from '../services/listings';
+
 import { api } from './api/api';
 import { defineDocumentQuery } from './api/documentQuery';
 import { definePagedQuery } from './api/pagedQuery';

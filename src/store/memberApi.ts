@@ -15,6 +15,7 @@ import { reportSchema } from '../../models/reports';
 import { watchDocument, watchDocuments } from '../services/firebase/listeners';
 import { fetchDocument, fetchVisibleDocument } from '../services/firebase/reads';
 import { setProfilePhoto, updateProfile } from '../services/profile';
+
 import { api } from './api/api';
 import { defineCachedQuery } from './api/cachedQuery';
 import { createLiveListSchema, defineLiveQuery } from './api/liveQuery';

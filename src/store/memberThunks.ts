@@ -1,8 +1,9 @@
-import type { AppThunk } from './createStore';
-import { queueMemberWrites } from './outboxThunks';
 import type { SaveableItem } from '../../models/member';
 import { getReportKey, type ReportReason, type ReportTarget } from '../../models/reports';
 import type { DocumentWrite } from '../../models/writes';
+
+import type { AppThunk } from './createStore';
+import { queueMemberWrites } from './outboxThunks';
 
 function setOrDelete(shouldExist: boolean, write: Omit<DocumentWrite, 'operation'>): AppThunk {
   return queueMemberWrites(

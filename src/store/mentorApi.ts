@@ -1,6 +1,3 @@
-import { api } from './api/api';
-import { definePagedQuery } from './api/pagedQuery';
-import { defineCall } from './api/requests';
 import {
   type MentorFilter,
   mentorRequestSchema,
@@ -8,6 +5,10 @@ import {
   toMentorFilterKey,
 } from '../../models/mentors';
 import { queryMentors, queryReceivedMentorRequests, querySentMentorRequests } from '../../models/queries';
+
+import { api } from './api/api';
+import { definePagedQuery } from './api/pagedQuery';
+import { defineCall } from './api/requests';
 
 interface MentorRequestFilter {
   memberId: string;

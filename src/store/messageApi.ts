@@ -6,6 +6,7 @@ import { queryDeletedMessages } from '../../models/queries';
 import { watchDocuments } from '../services/firebase/listeners';
 import { fetchDocument } from '../services/firebase/reads';
 import { type ChatAddress, fetchMessagesBefore, watchNewestMessages } from '../services/messages';
+
 import { api } from './api/api';
 import { defineCachedQuery } from './api/cachedQuery';
 import { createLiveListSchema, defineLiveQuery } from './api/liveQuery';

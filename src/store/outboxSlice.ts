@@ -1,7 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { clearPersonalState } from './preferencesSlice';
 import type { OutboxEntry } from '../../models/writes';
+
+import { clearPersonalState } from './preferencesSlice';
 
 const initialState: OutboxEntry[] = [];
 

@@ -1,11 +1,12 @@
-import type { AppThunk } from './createStore';
-import { setDraft } from './draftsSlice';
-import { setOutboxEntries } from './outboxSlice';
-import { setProblem } from './problemSlice';
 import { AppError } from '../../models/errors';
 import type { DocumentWrite } from '../../models/writes';
 import { buildMessageWrites, type OutgoingMessage } from '../services/messages';
 import { Outbox } from '../services/Outbox';
+
+import type { AppThunk } from './createStore';
+import { setDraft } from './draftsSlice';
+import { setOutboxEntries } from './outboxSlice';
+import { setProblem } from './problemSlice';
 
 export function openOutbox(memberId: string): AppThunk<void> {
   return (dispatch, _getState, resources) => {

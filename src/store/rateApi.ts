@@ -1,10 +1,11 @@
 import { z } from 'zod';
 
-import { api } from './api/api';
-import { defineCachedQuery } from './api/cachedQuery';
 import { rateSchema } from '../../models/money';
 import { queryByFields } from '../../models/querySpec';
 import { fetchDocuments } from '../services/firebase/reads';
+
+import { api } from './api/api';
+import { defineCachedQuery } from './api/cachedQuery';
 
 export const { useRatesQuery } = api.injectEndpoints({
   endpoints: (build) => ({

@@ -1,6 +1,3 @@
-import { api } from './api/api';
-import { definePagedQuery } from './api/pagedQuery';
-import { defineCall } from './api/requests';
 import { applicationSchema } from '../../models/applications';
 import { bookingSchema } from '../../models/bookings';
 import {
@@ -9,6 +6,10 @@ import {
   querySentApplications,
   querySentBookings,
 } from '../../models/queries';
+
+import { api } from './api/api';
+import { definePagedQuery } from './api/pagedQuery';
+import { defineCall } from './api/requests';
 
 export interface RequestFilter {
   memberId: string;

@@ -1,14 +1,15 @@
+import { getAnsweredFields } from '../../models/journey';
+import { endAuthSession } from '../services/firebase/auth';
+import { callFunction } from '../services/firebase/callFunction';
+import { replaceFirestoreClient } from '../services/firebase/reconnect';
+import { clearCache } from '../services/storage/cache';
+
 import { api } from './api/api';
 import type { AppThunk } from './createStore';
 import { updateMove } from './journeyThunks';
 import { openOutbox, queueMemberWrites } from './outboxThunks';
 import { clearPersonalState, setPreferences } from './preferencesSlice';
 import { setProblem } from './problemSlice';
-import { getAnsweredFields } from '../../models/journey';
-import { endAuthSession } from '../services/firebase/auth';
-import { callFunction } from '../services/firebase/callFunction';
-import { replaceFirestoreClient } from '../services/firebase/reconnect';
-import { clearCache } from '../services/storage/cache';
 
 export function selectCountry(countryCode: string): AppThunk {
   return async (dispatch, getState) => {

@@ -1,14 +1,15 @@
 import { AppState } from 'react-native';
 
+import { isDeviceOnline, watchConnection } from '../services/device/connection';
+import { watchAuthSession } from '../services/firebase/auth';
+import { DEVICE_STATE_KEYS, readDeviceState } from '../services/storage/deviceState';
+import { writeDurably } from '../services/storage/writeDurably';
+
 import { resynchronize } from './connectionThunks';
 import { type AppStore, createStore } from './createStore';
 import { openOutbox } from './outboxThunks';
 import { setProblem } from './problemSlice';
 import { abandonSignIn, expireSession } from './sessionThunks';
-import { isDeviceOnline, watchConnection } from '../services/device/connection';
-import { watchAuthSession } from '../services/firebase/auth';
-import { DEVICE_STATE_KEYS, readDeviceState } from '../services/storage/deviceState';
-import { writeDurably } from '../services/storage/writeDurably';
 
 function persistDeviceState(store: AppStore): void {
   let previousState = store.getState();

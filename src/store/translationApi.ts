@@ -1,10 +1,11 @@
 import { z } from 'zod';
 
+import { guideTranslationSchema, translationLanguageSchema } from '../../models/translation';
+import { callFunction } from '../services/firebase/callFunction';
+
 import { api } from './api/api';
 import { defineCachedQuery } from './api/cachedQuery';
 import { defineCall } from './api/requests';
-import { guideTranslationSchema, translationLanguageSchema } from '../../models/translation';
-import { callFunction } from '../services/firebase/callFunction';
 
 interface GuideTranslationArg {
   guideId: string;

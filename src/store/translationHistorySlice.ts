@@ -1,7 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { clearPersonalState } from './preferencesSlice';
 import { MAX_HISTORY_ENTRY_COUNT, type TranslationEntry } from '../../models/translation';
+
+import { clearPersonalState } from './preferencesSlice';
 
 const initialState: TranslationEntry[] = [];
 

@@ -1,8 +1,8 @@
 import { randomInt } from 'node:crypto';
 
+import type { Device } from './support/Device';
 import { expect, test } from './support/fixtures';
 import { createChat, createMember, createThread } from './support/records';
-import type { Device } from './support/Device';
 
 async function deleteAccount(device: Device) {
   await device.page.goto('/profile');

@@ -1,5 +1,5 @@
 import type { Device } from './support/Device';
-import { test as base, expect } from './support/fixtures';
+import { expect, test as base } from './support/fixtures';
 import { createChat, createMessages } from './support/records';
 
 const test = base.extend<{ pair: { sender: Device; recipient: Device } }>({

@@ -1,4 +1,5 @@
 import { getEmulatorAddress } from '../../dev/emulatorConfig';
+
 import { expect, test } from './support/fixtures';
 import { createJob, createMember, createStay } from './support/records';
 

@@ -122,3 +122,8 @@ test('leaving a form with typed text asks first', async ({ openAsMember }) => {
   await member.tapDialogButton('Cancel');
   await expect(member.findField('What do you need to do?')).toHaveValue('Half a thought');
 });
+
+test("a new member's Home shows the progress bar", async ({ openAsMember }) => {
+  const member = await openAsMember(await createMember());
+  await expect(member.findRole('progressbar', 'Journey progress')).toBeVisible();
+});

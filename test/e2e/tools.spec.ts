@@ -1,4 +1,5 @@
 import { addToDate, getToday } from '../../models/dates';
+
 import type { Device } from './support/Device';
 import { expect, test } from './support/fixtures';
 import { firestore } from './support/records';

@@ -1,8 +1,9 @@
+import { getRef } from '../../functions/src/shared/database';
+
 import { queueAndDropResponse } from './support/faults';
 import { connectAdmin, disconnectAdmin, readStoredTexts, waitForInboxEntry } from './support/server';
 import { startDevices } from './support/startDevices';
 import { TEST_TIMEOUT_MS } from './support/waitUntil';
-import { getRef } from '../../functions/src/shared/database';
 
 jest.setTimeout(TEST_TIMEOUT_MS);
 

@@ -1,5 +1,8 @@
 import { getFirestore, GrpcStatus } from 'firebase-admin/firestore';
 
+import { createFunctions } from '../../functions/src/createFunctions';
+import { createProviders } from '../../functions/src/providers/createProviders';
+
 import {
   buildRequest,
   callAs,
@@ -15,8 +18,6 @@ import { buildCaller, createMember } from './support/members';
 import { exhaustRateLimits } from './support/rateLimits';
 import { MENTOR_OFFER, requestMentor, setMentorOffer } from './support/requests';
 import { EMAIL, PHONE } from './support/signIn';
-import { createFunctions } from '../../functions/src/createFunctions';
-import { createProviders } from '../../functions/src/providers/createProviders';
 
 jest.mock('firebase-functions/logger');
 

@@ -1,6 +1,7 @@
+import { createFunctions } from '../../functions/src/createFunctions';
+
 import { providers, resetBackend } from './support/backend';
 import { readCollection } from './support/database';
-import { createFunctions } from '../../functions/src/createFunctions';
 
 const EUR_RATE = { base: 'USD', quote: 'EUR', rate: 0.91, asOf: '2027-01-07' };
 const NGN_RATE = { base: 'USD', quote: 'NGN', rate: 1500, asOf: '2027-01-06' };

@@ -1,9 +1,10 @@
+import { AppError } from '../../models/errors';
+
 import { callAs, getOutcome, GUEST, providers, resetBackend, setClock } from './support/backend';
 import { buildGuide, publishContent } from './support/content';
 import { deleteData, dumpDatabase, writeData } from './support/database';
 import { createMember } from './support/members';
 import { exhaustRateLimits } from './support/rateLimits';
-import { AppError } from '../../models/errors';
 
 function translateText(sourceText, caller = GUEST) {
   return callAs(caller, 'translateText', { sourceText, sourceLang: 'en', targetLang: 'es' });

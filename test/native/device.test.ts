@@ -5,6 +5,10 @@ import { fireEventAsync, screen } from '@testing-library/react-native';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { Platform } from 'react-native';
 
+import { FULL_PHOTO, THUMBNAIL } from '../../models/photos';
+import texts from '../../src/i18n/locales/en.json';
+import { navigationRef } from '../../src/navigation/navigationRef';
+
 import { changeAppState } from './support/device/appState';
 import { pressHardwareBack } from './support/device/hardwareBack';
 import { readImageHeader } from './support/device/imageManipulator';
@@ -13,9 +17,6 @@ import { passkeys } from './support/device/passkeys';
 import { database } from './support/firebase/database';
 import { CHAT, MENTOR, MESSAGES_PATH, NOW } from './support/fixtures/members';
 import { openRoute, pressButton, renderApp } from './support/renderApp';
-import { FULL_PHOTO, THUMBNAIL } from '../../models/photos';
-import texts from '../../src/i18n/locales/en.json';
-import { navigationRef } from '../../src/navigation/navigationRef';
 
 async function openConversation() {
   await renderApp();

@@ -3,14 +3,15 @@ import { setStringAsync } from 'expo-clipboard';
 import { openBrowserAsync } from 'expo-web-browser';
 import { Linking, Share } from 'react-native';
 
-import { finishUtterances, getAvailableVoicesAsync } from './support/device/speech';
-import { database } from './support/firebase/database';
-import { GUIDE, STEP } from './support/fixtures/content';
-import { openRoute, pressButton, renderApp } from './support/renderApp';
 import { addToDate, getToday } from '../../models/dates';
 import { EMPTY_MOVE } from '../../models/journey';
 import { activateLanguage, i18n } from '../../src/i18n/i18n';
 import texts from '../../src/i18n/locales/en.json';
+
+import { finishUtterances, getAvailableVoicesAsync } from './support/device/speech';
+import { database } from './support/firebase/database';
+import { GUIDE, STEP } from './support/fixtures/content';
+import { openRoute, pressButton, renderApp } from './support/renderApp';
 
 async function openGuide(preferences?) {
   await renderApp(preferences);

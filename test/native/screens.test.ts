@@ -4,6 +4,10 @@ import 'react-native-gifted-chat';
 import { screen } from '@testing-library/react-native';
 import { Modal } from 'react-native';
 
+import texts from '../../src/i18n/locales/en.json';
+import { navigationRef } from '../../src/navigation/navigationRef';
+import { ROUTE_NAMES } from '../../src/navigation/routes';
+
 import { BENEFIT, GLOSSARY_TERM, GUIDE, SCAM_ARTICLE, STEP } from './support/fixtures/content';
 import {
   BLOCKED_MEMBER,
@@ -21,9 +25,6 @@ import {
 } from './support/fixtures/members';
 import { listRawStrings } from './support/listRawStrings';
 import { BACKEND, openRoute, pressButton, renderApp, sendLayoutEvents } from './support/renderApp';
-import texts from '../../src/i18n/locales/en.json';
-import { navigationRef } from '../../src/navigation/navigationRef';
-import { ROUTE_NAMES } from '../../src/navigation/routes';
 
 // Each expected text belongs to the screen's content, because a title also shows while loading.
 const ROUTE_CASES = [

@@ -1,8 +1,9 @@
 import { readFileSync } from 'node:fs';
 
+import { PACK_COLLECTIONS } from '../../models/content';
+
 import { ACCESS_TABLE } from './support/accessTable';
 import { findRuleCollections, findSourceCollections, readSources } from './support/findCollections';
-import { PACK_COLLECTIONS } from '../../models/content';
 
 const tablePaths = ACCESS_TABLE.map(({ collectionPath }) => collectionPath);
 const tableIds = tablePaths.map((path) => path.split('/').at(-1));

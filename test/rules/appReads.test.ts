@@ -1,13 +1,14 @@
 import { z } from 'zod';
 
+import * as queries from '../../models/queries';
+import { queryByFields } from '../../models/querySpec';
+import { fetchDocuments, fetchPage } from '../../src/services/firebase/reads';
+
 import { connectServicesAs } from './support/appServices';
 import { setUpDatabase } from './support/database';
 import { INITIAL_DOCUMENTS, PAST_DATE, SAMPLES } from './support/documents';
 import { readSources } from './support/findCollections';
 import { tryGet } from './support/operations';
-import * as queries from '../../models/queries';
-import { queryByFields } from '../../models/querySpec';
-import { fetchDocuments, fetchPage } from '../../src/services/firebase/reads';
 
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),

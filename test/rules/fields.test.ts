@@ -1,7 +1,8 @@
+import { FULL_PHOTO, THUMBNAIL } from '../../models/photos';
+
 import { setUpDatabase } from './support/database';
 import { buildJpeg, FUTURE_DATE, PAST_DATE, SAMPLES, SERVER_TIME } from './support/documents';
 import { tryCreate, tryUpdate } from './support/operations';
-import { FULL_PHOTO, THUMBNAIL } from '../../models/photos';
 
 setUpDatabase();
 

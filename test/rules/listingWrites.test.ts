@@ -1,10 +1,11 @@
-import { connectServicesAs, readStoredData } from './support/appServices';
-import { setUpDatabase } from './support/database';
-import { buildJpeg, SAMPLES } from './support/documents';
 import { FULL_PHOTO, THUMBNAIL } from '../../models/photos';
 import { MAX_STAY_PHOTO_COUNT } from '../../models/stays';
 import { commitWrites, createId } from '../../src/services/firebase/writes';
 import { fetchEditableStay, saveJob, saveStay, setListingStatus } from '../../src/services/listings';
+
+import { connectServicesAs, readStoredData } from './support/appServices';
+import { setUpDatabase } from './support/database';
+import { buildJpeg, SAMPLES } from './support/documents';
 
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),

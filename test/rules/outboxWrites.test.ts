@@ -1,6 +1,3 @@
-import { connectServicesAs } from './support/appServices';
-import { setUpDatabase } from './support/database';
-import { buildJpeg } from './support/documents';
 import { MOVERS } from '../../models/content';
 import { EMPTY_MOVE } from '../../models/journey';
 import { savedItemSchema } from '../../models/member';
@@ -17,6 +14,10 @@ import {
 import { sendReport, setBlocked, setSaved, setVoted } from '../../src/store/memberThunks';
 import { queueMessage } from '../../src/store/outboxThunks';
 import { selectCountry } from '../../src/store/sessionThunks';
+
+import { connectServicesAs } from './support/appServices';
+import { setUpDatabase } from './support/database';
+import { buildJpeg } from './support/documents';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),

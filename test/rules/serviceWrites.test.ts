@@ -1,12 +1,13 @@
 import { waitForPendingWrites } from 'firebase/firestore';
 
-import { connectServicesAs, readStoredData } from './support/appServices';
-import { getClient, seedDocuments, setUpDatabase } from './support/database';
-import { buildJpeg, PAST_DATE, SAMPLES } from './support/documents';
 import { THUMBNAIL } from '../../models/photos';
 import { deleteMessage, sendTypingMark, updateChatState } from '../../src/services/messages';
 import { deletePost, savePost } from '../../src/services/posts';
 import { createProfile, setProfilePhoto, updateProfile } from '../../src/services/profile';
+
+import { connectServicesAs, readStoredData } from './support/appServices';
+import { getClient, seedDocuments, setUpDatabase } from './support/database';
+import { buildJpeg, PAST_DATE, SAMPLES } from './support/documents';
 
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),

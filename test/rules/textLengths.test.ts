@@ -1,6 +1,3 @@
-import { setUpDatabase } from './support/database';
-import { SAMPLES } from './support/documents';
-import { tryCreate } from './support/operations';
 import {
   MAX_POST_TITLE_LENGTH,
   MAX_REPLY_LENGTH,
@@ -16,6 +13,10 @@ import {
 import { MAX_NAME_LENGTH } from '../../models/member';
 import { MAX_MESSAGE_LENGTH } from '../../models/messaging';
 import { createTextSchema } from '../../models/primitives';
+
+import { setUpDatabase } from './support/database';
+import { SAMPLES } from './support/documents';
+import { tryCreate } from './support/operations';
 
 setUpDatabase();
 

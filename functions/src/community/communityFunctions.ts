@@ -1,6 +1,5 @@
 import type { DocumentReference, DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
 
-import { recountReplies, recountVotes } from './counts';
 import { replySchema, threadSchema } from '../../../models/community';
 import { queryVotesFor } from '../../../models/queries';
 import { queryByFields } from '../../../models/querySpec';
@@ -9,6 +8,8 @@ import { syncTie, type Tie } from '../messaging/ties';
 import { deleteMatches } from '../shared/bulkWrites';
 import { getRef, parseSnapshot, requireDocument, runTransaction } from '../shared/database';
 import { createWriteTrigger, getLatestSnapshot } from '../shared/trigger';
+
+import { recountReplies, recountVotes } from './counts';
 
 async function readReplyTie(source: DocumentSnapshot, transaction: Transaction): Promise<Tie | null> {
   const reply = requireDocument(source, replySchema);

@@ -1,11 +1,12 @@
 import { onSchedule } from 'firebase-functions/scheduler';
 import { z } from 'zod';
 
-import { finishDeletion } from './finishDeletion';
 import { queryByFields } from '../../../models/querySpec';
 import { forEachMatch } from '../shared/bulkWrites';
 import { createMemberCallable } from '../shared/callable';
 import { getRef } from '../shared/database';
+
+import { finishDeletion } from './finishDeletion';
 
 export const deletionFunctions = {
   deleteAccount: createMemberCallable('deleteAccount', {

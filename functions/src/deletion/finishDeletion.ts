@@ -1,12 +1,13 @@
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 
-import { deleteListingData } from './deleteListingData';
-import { leaveConversation } from './leaveConversation';
 import { queryBlocksOf, queryConversationsOf, queryReportsOf, queryTiesOf } from '../../../models/queries';
 import { queryByFields } from '../../../models/querySpec';
 import { deleteMatches, forEachMatch, updateMatches } from '../shared/bulkWrites';
 import { getRef } from '../shared/database';
+
+import { deleteListingData } from './deleteListingData';
+import { leaveConversation } from './leaveConversation';
 
 async function anonymizePosts(authorId: string, shouldEraseText: boolean): Promise<void> {
   const replyFields = shouldEraseText ? { authorId: null, body: '' } : { authorId: null };

@@ -1,6 +1,5 @@
 import { type DocumentSnapshot, FieldValue } from 'firebase-admin/firestore';
 
-import { requireReachableOwner } from './requireReachableOwner';
 import {
   applicationChangeSchema,
   applicationInputSchema,
@@ -15,6 +14,8 @@ import { getRef, hashParts, requireDocument, runTransaction } from '../shared/da
 import type { Session } from '../shared/session';
 import { changeStatus, type Transitions } from '../shared/statusChange';
 import { createWriteTrigger } from '../shared/trigger';
+
+import { requireReachableOwner } from './requireReachableOwner';
 
 const TRANSITIONS: Transitions<CallInput<'changeApplication'>['status']> = {
   accepted: { actorField: 'ownerId', from: ['pending'] },

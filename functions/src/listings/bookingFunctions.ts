@@ -1,6 +1,5 @@
 import { type DocumentSnapshot, FieldValue, type Transaction } from 'firebase-admin/firestore';
 
-import { requireReachableOwner } from './requireReachableOwner';
 import {
   areRangesOverlapping,
   bookingChangeSchema,
@@ -28,6 +27,8 @@ import {
 import type { Session } from '../shared/session';
 import { changeStatus, type Transitions } from '../shared/statusChange';
 import { createWriteTrigger } from '../shared/trigger';
+
+import { requireReachableOwner } from './requireReachableOwner';
 
 const TRANSITIONS: Transitions<CallInput<'changeBooking'>['status']> = {
   confirmed: { actorField: 'ownerId', from: ['requested'] },

@@ -1,10 +1,11 @@
-import { publishMemberCard } from './publishMemberCard';
-import { refreshBadges } from './refreshBadges';
 import { queryTiesOf } from '../../../models/queries';
 import { refreshConversation } from '../messaging/refreshConversation';
 import { writeInChunks } from '../shared/bulkWrites';
 import { buildQuery } from '../shared/database';
 import { createWriteTrigger } from '../shared/trigger';
+
+import { publishMemberCard } from './publishMemberCard';
+import { refreshBadges } from './refreshBadges';
 
 /** Starts from the ties, because one that was made before the profile existed has no conversation yet. */
 async function refreshConversationsOf(memberId: string): Promise<void> {

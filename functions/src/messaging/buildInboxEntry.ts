@@ -1,6 +1,7 @@
-import type { Conversation } from './conversation';
 import { type ChatState, getMessageKind, type InboxEntry, type Message } from '../../../models/messaging';
 import { truncateText } from '../../../models/text';
+
+import type { Conversation } from './conversation';
 
 const PREVIEW_LENGTH = 120;
 

@@ -1,7 +1,8 @@
+import { createWriteTrigger } from '../shared/trigger';
+
 import { getConversationId } from './conversation';
 import { refreshConversation } from './refreshConversation';
 import { refreshInboxEntries } from './refreshInboxEntries';
-import { createWriteTrigger } from '../shared/trigger';
 
 export const messagingFunctions = {
   onMessageWritten: createWriteTrigger('conversations/{conversationId}/messages/{messageId}', (params) =>

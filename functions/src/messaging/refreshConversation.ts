@@ -1,11 +1,12 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
-import { isBlockedEitherWay } from './blocks';
-import { refreshInboxEntries } from './refreshInboxEntries';
 import { participantSchema, tieReasonSchema } from '../../../models/messaging';
 import { queryByFields } from '../../../models/querySpec';
 import { buildQuery, getRef, readDocument, runTransaction } from '../shared/database';
+
+import { isBlockedEitherWay } from './blocks';
+import { refreshInboxEntries } from './refreshInboxEntries';
 
 const storedTieSchema = z.object({
   memberIds: z.tuple([z.string(), z.string()]),

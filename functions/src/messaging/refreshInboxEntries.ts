@@ -1,9 +1,10 @@
-import { buildInboxEntry, type MemberSide } from './buildInboxEntry';
-import { type Conversation, conversationSchema } from './conversation';
 import { chatStateSchema, type MessagePosition, messageSchema } from '../../../models/messaging';
 import { queryMessages, queryUndeletedMessagesFrom } from '../../../models/queries';
 import { queryByFields } from '../../../models/querySpec';
 import { buildQuery, countDocuments, getRef, parseSnapshot, runTransaction } from '../shared/database';
+
+import { buildInboxEntry, type MemberSide } from './buildInboxEntry';
+import { type Conversation, conversationSchema } from './conversation';
 
 function countUnread(
   conversationId: string,

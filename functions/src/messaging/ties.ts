@@ -1,9 +1,10 @@
 import type { DocumentReference, DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
 
-import { getConversationId } from './conversation';
-import { refreshConversation } from './refreshConversation';
 import type { TieReason } from '../../../models/messaging';
 import { getRef, hashParts, runTransaction } from '../shared/database';
+
+import { getConversationId } from './conversation';
+import { refreshConversation } from './refreshConversation';
 
 /** A reason why two members may message each other. A `null` id is a deleted member. */
 export interface Tie {

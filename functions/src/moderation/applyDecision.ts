@@ -1,11 +1,12 @@
 import { type DocumentSnapshot, FieldValue, type Transaction } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
-import { TARGET_KINDS } from './targets';
 import { LISTING_COLLECTIONS } from '../../../models/listings';
 import { queryByFields } from '../../../models/querySpec';
 import type { ReportTarget } from '../../../models/reports';
 import { buildQuery, getRef, runTransaction } from '../shared/database';
+
+import { TARGET_KINDS } from './targets';
 
 // Editors type the decision into the console by hand.
 const decisionSchema = z

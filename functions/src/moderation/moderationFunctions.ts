@@ -1,8 +1,9 @@
-import { applyDecision } from './applyDecision';
-import { queueReport } from './queueReport';
 import { reportSchema } from '../../../models/reports';
 import { requireDocument } from '../shared/database';
 import { createWriteTrigger, getLatestSnapshot } from '../shared/trigger';
+
+import { applyDecision } from './applyDecision';
+import { queueReport } from './queueReport';
 
 export const moderationFunctions = {
   onReportWritten: createWriteTrigger('users/{memberId}/reports/{reportId}', (_params, change) =>

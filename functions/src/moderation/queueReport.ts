@@ -1,9 +1,10 @@
 import { type DocumentSnapshot, FieldValue } from 'firebase-admin/firestore';
 
-import { getTargetPath, TARGET_KINDS } from './targets';
 import { queryReportsOf } from '../../../models/queries';
 import { type ReportReason, reportSchema, type ReportTarget } from '../../../models/reports';
 import { buildQuery, getRef, hashParts, requireDocument, runTransaction } from '../shared/database';
+
+import { getTargetPath, TARGET_KINDS } from './targets';
 
 const REPORT_COUNT_TO_HIDE = 3;
 

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
+import { PIVOT_CURRENCY, rateSchema } from '../../../models/money';
+
 import { fetchFromService, type ServiceAddress } from './fetchFromService';
 import type { RateFeed } from './types';
-import { PIVOT_CURRENCY, rateSchema } from '../../../models/money';
 
 export function createFrankfurterFeed(service: ServiceAddress): RateFeed {
   return {

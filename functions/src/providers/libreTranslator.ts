@@ -1,9 +1,10 @@
 import { z } from 'zod';
 
-import { fetchFromService, type ServiceAddress } from './fetchFromService';
-import type { Translator } from './types';
 import { AppError, type ErrorCode } from '../../../models/errors';
 import { translationLanguageSchema } from '../../../models/translation';
+
+import { fetchFromService, type ServiceAddress } from './fetchFromService';
+import type { Translator } from './types';
 
 // LibreTranslate localises its error text, so only the status can be relied on.
 const ERROR_CODES_BY_STATUS: Record<number, ErrorCode> = {

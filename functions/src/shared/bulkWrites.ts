@@ -1,7 +1,8 @@
 import type { DocumentData, DocumentReference } from 'firebase-admin/firestore';
 
-import { buildQuery } from './database';
 import type { QuerySpec } from '../../../models/querySpec';
+
+import { buildQuery } from './database';
 
 const MAX_CONCURRENT_WRITES = 50;
 

@@ -3,11 +3,12 @@ import { type CallableFunction, type CallableRequest, HttpsError, onCall } from 
 import * as logger from 'firebase-functions/logger';
 import type { z } from 'zod';
 
-import { enforceRateLimit } from './rateLimit';
-import { findSession, type Session } from './session';
 import type { CallInput, CallName, CallOutput } from '../../../models/calls';
 import { HOUR_MS } from '../../../models/dates';
 import { AppError, type ErrorInfo, getIssueErrorCode } from '../../../models/errors';
+
+import { enforceRateLimit } from './rateLimit';
+import { findSession, type Session } from './session';
 
 const DEFAULT_HOURLY_LIMIT = 120;
 

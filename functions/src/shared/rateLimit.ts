@@ -1,7 +1,8 @@
 import { FieldValue } from 'firebase-admin/firestore';
 
-import { getRef, hashParts } from './database';
 import { AppError } from '../../../models/errors';
+
+import { getRef, hashParts } from './database';
 
 interface RateLimit {
   maxCount: number;

@@ -1,9 +1,10 @@
 import type { CallableRequest } from 'firebase-functions/https';
 
-import { readDocument } from './database';
 import { MINUTE_MS } from '../../../models/dates';
 import { AppError } from '../../../models/errors';
 import { type Account, accountSchema } from '../../../models/member';
+
+import { readDocument } from './database';
 
 const RECENT_SIGN_IN_MS = 10 * MINUTE_MS;
 

@@ -1,7 +1,8 @@
 import type { DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
 
-import { getRef, runTransaction } from './database';
 import { AppError } from '../../../models/errors';
+
+import { getRef, runTransaction } from './database';
 
 /** For each target status: the field that names who may set it, and the statuses it may follow. */
 export type Transitions<Status extends string> = Record<Status, { actorField: string; from: string[] }>;

@@ -3,13 +3,14 @@ import { randomUUID } from 'node:crypto';
 import { getAuth } from 'firebase-admin/auth';
 import { FieldValue, getFirestore } from 'firebase-admin/firestore';
 
-import { getMethodRef } from './methods';
 import type { SessionToken } from '../../../models/calls';
 import { AppError } from '../../../models/errors';
 import { accountSchema } from '../../../models/member';
 import type { Contact } from '../../../models/signIn';
 import { finishDeletion } from '../deletion/finishDeletion';
 import { readDocument, runTransaction } from '../shared/database';
+
+import { getMethodRef } from './methods';
 
 /** The key is a claim of this token alone. As a claim of the Auth user, every other session would inherit it. */
 export async function createSessionToken(memberId: string): Promise<SessionToken> {

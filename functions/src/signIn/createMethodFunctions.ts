@@ -1,15 +1,16 @@
 import { z } from 'zod';
 
-import { createSessionToken } from './accounts';
-import { consumeCode } from './codes';
-import { addMethod, getMethodRef, removeMethod } from './methods';
-import { createRegistrationChallenge, registerPasskey } from './passkeys';
 import { idSchema } from '../../../models/primitives';
 import { codeProofSchema, passkeyProofSchema } from '../../../models/signIn';
 import { requireProvider } from '../providers/requireProvider';
 import type { Providers } from '../providers/types';
 import { type Callables, createMemberCallable } from '../shared/callable';
 import { requireRecentSignIn } from '../shared/session';
+
+import { createSessionToken } from './accounts';
+import { consumeCode } from './codes';
+import { addMethod, getMethodRef, removeMethod } from './methods';
+import { createRegistrationChallenge, registerPasskey } from './passkeys';
 
 type MethodCallables = Callables<
   'addContactMethod' | 'startPasskeyRegistration' | 'addPasskeyMethod' | 'removeSignInMethod'

@@ -1,14 +1,15 @@
 import { z } from 'zod';
 
-import { createSessionToken, findMemberId, findOrCreateMemberId } from './accounts';
-import { consumeCode } from './codes';
-import { createSignInChallenge, verifyPasskey } from './passkeys';
-import { sendCode } from './sendCode';
 import { AppError } from '../../../models/errors';
 import { codeProofSchema, codeRequestSchema, passkeyProofSchema } from '../../../models/signIn';
 import { requireProvider } from '../providers/requireProvider';
 import type { Providers } from '../providers/types';
 import { type Callables, createOpenCallable } from '../shared/callable';
+
+import { createSessionToken, findMemberId, findOrCreateMemberId } from './accounts';
+import { consumeCode } from './codes';
+import { createSignInChallenge, verifyPasskey } from './passkeys';
+import { sendCode } from './sendCode';
 
 type SignInCallables = Callables<
   'getSignInOptions' | 'requestSignInCode' | 'signInWithCode' | 'startPasskeySignIn' | 'signInWithPasskey'

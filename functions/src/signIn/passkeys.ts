@@ -10,7 +10,6 @@ import {
 } from '@simplewebauthn/server';
 import { z } from 'zod';
 
-import { addMethod, getMethodRef } from './methods';
 import type { PasskeyChallenge } from '../../../models/calls';
 import { MINUTE_MS } from '../../../models/dates';
 import { AppError } from '../../../models/errors';
@@ -19,6 +18,8 @@ import { timestampSchema } from '../../../models/primitives';
 import type { PasskeyProof } from '../../../models/signIn';
 import type { RelyingParty } from '../providers/types';
 import { getRef, parseSnapshot, requireDocument, runTransaction } from '../shared/database';
+
+import { addMethod, getMethodRef } from './methods';
 
 const CHALLENGE_LIFETIME_MS = 5 * MINUTE_MS;
 

@@ -1,13 +1,14 @@
 import * as logger from 'firebase-functions/logger';
 
-import { composeCodeMessage } from './codeMessages';
-import { issueCode } from './codes';
 import type { CallInput } from '../../../models/calls';
 import { DAY_MS, MINUTE_MS } from '../../../models/dates';
 import { AppError } from '../../../models/errors';
 import { requireProvider } from '../providers/requireProvider';
 import type { Mailer, Providers } from '../providers/types';
 import { enforceRateLimit } from '../shared/rateLimit';
+
+import { composeCodeMessage } from './codeMessages';
+import { issueCode } from './codes';
 
 // Texts cost money, so their ceiling is the lower one.
 const DAILY_CEILINGS = { email: 50_000, phone: 2000 };

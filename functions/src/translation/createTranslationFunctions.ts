@@ -1,6 +1,5 @@
 import { z } from 'zod';
 
-import { getGuideTranslation } from './guideTranslations';
 import { CONTENT_LANGUAGE } from '../../../models/content';
 import { DAY_MS } from '../../../models/dates';
 import { AppError } from '../../../models/errors';
@@ -14,6 +13,8 @@ import { requireProvider } from '../providers/requireProvider';
 import type { Providers } from '../providers/types';
 import { type Callables, createOpenCallable } from '../shared/callable';
 import { enforceRateLimit } from '../shared/rateLimit';
+
+import { getGuideTranslation } from './guideTranslations';
 
 const DAILY_CEILING = 50_000;
 

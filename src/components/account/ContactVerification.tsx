@@ -1,14 +1,15 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CodeStep } from './CodeStep';
-import { ContactStep } from './ContactStep';
 import type { CodeProof, Contact } from '../../../models/signIn';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useRequestSignInCodeMutation } from '../../store/accountApi';
 import { Button } from '../ui/Button';
 import { Row } from '../ui/Stack';
+
+import { CodeStep } from './CodeStep';
+import { ContactStep } from './ContactStep';
 
 interface ContactVerificationProps {
   kind: Contact['kind'];

@@ -1,8 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ContactVerification } from './ContactVerification';
-import { METHOD_ICONS } from './methodIcons';
 import { type Contact } from '../../../models/signIn';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useSignInOptions } from '../../hooks/useSignInOptions';
@@ -11,6 +9,9 @@ import { useSignInWithCodeMutation, useSignInWithPasskeyMutation } from '../../s
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { Column } from '../ui/Stack';
+
+import { ContactVerification } from './ContactVerification';
+import { METHOD_ICONS } from './methodIcons';
 
 export function SignInMethodsStep({
   onSignedIn,

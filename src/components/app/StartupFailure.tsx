@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { ThemeRoot } from './ThemeRoot';
 import { EmptyState } from '../states/EmptyState';
+
+import { ThemeRoot } from './ThemeRoot';
 
 export function StartupFailure({ message }: { message: string }): ReactNode {
   const { t } = useTranslation();

@@ -1,13 +1,14 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PostHeader } from './PostHeader';
-import { PostText } from './PostText';
-import { ReplyComposer } from './ReplyComposer';
 import type { Reply } from '../../../models/community';
 import { MessageButton } from '../messaging/MessageButton';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
+
+import { PostHeader } from './PostHeader';
+import { PostText } from './PostText';
+import { ReplyComposer } from './ReplyComposer';
 
 export function ReplyCard({
   reply,

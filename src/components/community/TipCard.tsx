@@ -3,8 +3,6 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { PostHeader } from './PostHeader';
-import { PostText } from './PostText';
 import type { Tip } from '../../../models/community';
 import { useMemberAction } from '../../hooks/useMemberAction';
 import { useMemberCollection } from '../../hooks/useMemberCollection';
@@ -16,6 +14,9 @@ import { Chip } from '../ui/Chips';
 import { IconLine } from '../ui/IconLine';
 import { Pill } from '../ui/Pill';
 import { SplitRow } from '../ui/Stack';
+
+import { PostHeader } from './PostHeader';
+import { PostText } from './PostText';
 
 export function TipCard({ tip }: { tip: Tip }): ReactNode {
   const { t } = useTranslation();

@@ -2,10 +2,11 @@ import type { ReactNode } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import type { FieldProps } from './FieldFrame';
 import { Checkbox } from '../ui/Checkbox';
 import { ErrorText } from '../ui/ErrorText';
 import { Column } from '../ui/Stack';
+
+import type { FieldProps } from './FieldFrame';
 
 export function CheckboxField<Input extends FieldValues, Output>({
   control,

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
+import { ChipGroup, type ChipOption } from '../ui/Chips';
+
 import { FieldFrame, type FieldProps } from './FieldFrame';
 import { useSelection } from './useSelection';
-import { ChipGroup, type ChipOption } from '../ui/Chips';
 
 export function ChipField<Input extends FieldValues, Output>(
   props: FieldProps<Input, Output> & { options: ChipOption<string>[] },

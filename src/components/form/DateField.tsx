@@ -2,14 +2,15 @@ import { type ReactNode, useState } from 'react';
 import { type FieldValues, type Path, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import type { DateSelection } from './CalendarModal';
-import type { FieldProps } from './FieldFrame';
-import { TextField } from './TextField';
 import { parseTypedDate } from '../../../models/dates';
 import type { CalendarDate } from '../../../models/primitives';
 import { useFormatter } from '../../hooks/useLanguage';
 import { createLazyComponent } from '../layout/lazyComponent';
 import { IconButton } from '../ui/IconButton';
+
+import type { DateSelection } from './CalendarModal';
+import type { FieldProps } from './FieldFrame';
+import { TextField } from './TextField';
 
 const CalendarModal = createLazyComponent(async () => (await import('./CalendarModal')).CalendarModal);
 

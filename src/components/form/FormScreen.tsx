@@ -2,14 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { type FieldValues, useFormState } from 'react-hook-form';
 
-import { SubmitButton } from './SubmitButton';
-import { useDiscardGuard } from './useDiscardGuard';
 import type { AppForm } from '../../hooks/useAppForm';
 import { useFeedback } from '../../hooks/useFeedback';
 import { Screen } from '../layout/Screen';
 import { ScrollContent } from '../layout/ScrollContent';
 import { Card } from '../ui/Card';
 import { Column } from '../ui/Stack';
+
+import { SubmitButton } from './SubmitButton';
+import { useDiscardGuard } from './useDiscardGuard';
 
 interface FormScreenProps<Input extends FieldValues, Output> {
   title: string;

@@ -2,14 +2,15 @@ import { type ReactNode, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FieldFrame, type FieldProps, useFieldBoxStyles } from './FieldFrame';
-import { useSelection } from './useSelection';
 import { useFormatter } from '../../hooks/useLanguage';
 import { OptionPicker, type OptionPickerProps } from '../overlay/OptionPicker';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { Column } from '../ui/Stack';
 import { Touchable } from '../ui/Touchable';
+
+import { FieldFrame, type FieldProps, useFieldBoxStyles } from './FieldFrame';
+import { useSelection } from './useSelection';
 
 type PickerFieldProps<Input extends FieldValues, Output> = FieldProps<Input, Output> &
   Pick<OptionPickerProps, 'options' | 'query'> & {

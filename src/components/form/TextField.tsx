@@ -2,11 +2,12 @@ import type { ReactNode } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
-import { FieldFrame, type FieldProps, useFieldBoxStyles } from './FieldFrame';
 import { countCharacters } from '../../../models/text';
 import { createThemedStyles, usePalette } from '../../theme/themedStyles';
 import { FONT, SPACING, TYPOGRAPHY } from '../../theme/tokens';
 import { useInputState } from '../ui/useInputState';
+
+import { FieldFrame, type FieldProps, useFieldBoxStyles } from './FieldFrame';
 
 type TextFieldProps<Input extends FieldValues, Output> = FieldProps<Input, Output> &
   TextInputProps & {

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { ITEM_APPEARANCES, TOPIC_APPEARANCES } from './appearances';
 import type { ArticleMatch } from '../../../models/search/SearchIndex';
 import { ContentText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { IconCircle } from '../ui/Icon';
 import { Column, Row } from '../ui/Stack';
+
+import { ITEM_APPEARANCES, TOPIC_APPEARANCES } from './appearances';
 
 const DETAIL_ROUTES = { guide: 'GuideDetail', benefit: 'BenefitDetail', scam: 'ScamDetail' } as const;
 

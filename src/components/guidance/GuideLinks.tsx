@@ -2,12 +2,13 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { TOPIC_APPEARANCES } from './appearances';
 import type { CountryPack, Guide } from '../../../models/content';
 import { usePlan } from '../../hooks/usePlan';
 import { AskMentorRow } from '../mentors/AskMentorRow';
 import { SectionCard } from '../ui/Card';
 import { LinkRow } from '../ui/LinkRow';
+
+import { TOPIC_APPEARANCES } from './appearances';
 
 /** Where a reader can go from a guide: its steps in their plan, related guides, and a mentor. */
 export function GuideLinks({ guide, pack }: { guide: Guide; pack: CountryPack }): ReactNode {

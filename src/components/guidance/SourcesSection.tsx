@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SourceRow } from './SourceRow';
 import type { Source } from '../../../models/content';
 import { SectionCard } from '../ui/Card';
 import { Notice } from '../ui/Notice';
+
+import { SourceRow } from './SourceRow';
 
 export function SourcesSection({ sources }: { sources: Source[] }): ReactNode {
   const { t } = useTranslation();

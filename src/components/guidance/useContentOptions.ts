@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { MOVER_ICONS } from './appearances';
 import { type Mover, MOVERS, type Topic, TOPICS } from '../../../models/content';
 import type { ChipOption } from '../ui/Chips';
+
+import { MOVER_ICONS } from './appearances';
 
 export function useTopicOptions(): ChipOption<Topic>[] {
   const { t } = useTranslation();

@@ -2,18 +2,23 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FeatureTiles } from './FeatureTiles';
-import { MovePrompt } from './MovePrompt';
-import { NextSteps } from './NextSteps';
 import { rankGuides } from '../../../models/articles';
 import type { CountryPack } from '../../../models/content';
+import { getProgress } from '../../../models/plan';
 import { useMemberCollection } from '../../hooks/useMemberCollection';
 import { usePlan } from '../../hooks/usePlan';
+import { useOptionalMemberId } from '../../hooks/useSession';
 import { ArticleCard } from '../guidance/ArticleCard';
+import { JourneyProgress } from '../journey/JourneyProgress';
 import { preloadScreens } from '../layout/preloadScreens';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
 import { SectionHeading } from '../ui/SectionHeading';
+
+import { FeatureTiles } from './FeatureTiles';
+import { MovePrompt } from './MovePrompt';
+import { NextSteps } from './NextSteps';
 
 const FEATURED_GUIDE_COUNT = 3;
 
@@ -22,6 +27,7 @@ export function HomeOverview({ pack }: { pack: CountryPack }): ReactNode {
   const navigation = useNavigation();
   const { plan, move } = usePlan(pack);
   const isMoveLoading = useMemberCollection('moves').isLoading;
+  const isMember = useOptionalMemberId() !== null;
   const countryCode = pack.country.code;
   const hasMovers = move.movers.length > 0;
   const hasPlan = move.isPromptDismissed || move.isChecklistStarted || plan.ownItems.length > 0;
@@ -48,6 +54,11 @@ export function HomeOverview({ pack }: { pack: CountryPack }): ReactNode {
     <>
       {!move.isPromptDismissed && !isMoveLoading && <MovePrompt countryCode={countryCode} />}
       {hasPlan && <NextSteps countryCode={countryCode} plan={plan} move={move} />}
+      {!hasPlan && isMember && (
+        <Card>
+          <JourneyProgress progress={getProgress(plan, move)} />
+        </Card>
+      )}
       <Button
         label={t('safety.numbers.emergency')}
         icon="call"

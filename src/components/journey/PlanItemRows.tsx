@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Divider } from 'react-native-paper';
 
-import { DuePills } from './DuePills';
 import type { PlanItem } from '../../../models/plan';
 import { useFormatter } from '../../hooks/useLanguage';
 import { useMemberAction } from '../../hooks/useMemberAction';
@@ -17,6 +16,8 @@ import { Icon } from '../ui/Icon';
 import { IconLine } from '../ui/IconLine';
 import { Column, Row } from '../ui/Stack';
 import { Touchable } from '../ui/Touchable';
+
+import { DuePills } from './DuePills';
 
 export function PlanItemRows({ countryCode, items }: { countryCode: string; items: PlanItem[] }): ReactNode {
   return (

@@ -2,15 +2,16 @@ import { type ReactNode, type Ref, useImperativeHandle, useRef, useState } from 
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ActionBar } from './ActionBar';
-import { BackButton } from './BackButton';
-import { LightStatusBar } from './LightStatusBar';
 import { createThemedStyles } from '../../theme/themedStyles';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/tokens';
 import { ContentText } from '../ui/AppText';
 import { GradientFill } from '../ui/GradientFill';
 import { type Appearance, Icon } from '../ui/Icon';
 import { Column, Row } from '../ui/Stack';
+
+import { ActionBar } from './ActionBar';
+import { BackButton } from './BackButton';
+import { LightStatusBar } from './LightStatusBar';
 
 const ICON_HERO_HEIGHT = 140;
 const PHOTO_HERO_HEIGHT = 240;

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 
+import { QueryPlaceholder, type QueryViewProps } from '../states/QueryView';
+
 import { Screen } from './Screen';
 import { ScrollContent } from './ScrollContent';
-import { QueryPlaceholder, type QueryViewProps } from '../states/QueryView';
 
 /** For a screen whose whole frame depends on its data. `title` heads the loading and error states. */
 export function QueryScreen<T>({ title, query, children }: QueryViewProps<T> & { title: string }): ReactNode {

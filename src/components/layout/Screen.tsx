@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { MIN_TOUCH_SIZE } from '../../theme/tokens';
+import { AppText } from '../ui/AppText';
+import { Row, SplitRow } from '../ui/Stack';
+
 import { ActionBar } from './ActionBar';
 import { BackButton } from './BackButton';
 import { HeaderPanel } from './HeaderPanel';
 import { KeyboardSafeView } from './KeyboardSafeView';
-import { MIN_TOUCH_SIZE } from '../../theme/tokens';
-import { AppText } from '../ui/AppText';
-import { Row, SplitRow } from '../ui/Stack';
 
 interface ScreenProps {
   title: string;

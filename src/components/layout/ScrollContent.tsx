@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
-import { useScrollProps } from './useScrollProps';
 import { QueryView, type QueryViewProps } from '../states/QueryView';
+
+import { useScrollProps } from './useScrollProps';
 
 export function ScrollContent({ children }: { children: ReactNode }): ReactNode {
   return <ScrollView {...useScrollProps()}>{children}</ScrollView>;

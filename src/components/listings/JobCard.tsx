@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { JobFacts } from './JobFacts';
 import type { Job } from '../../../models/jobs';
 import { ITEM_APPEARANCES } from '../guidance/appearances';
 import { ContentText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { IconCircle } from '../ui/Icon';
 import { Column, Row } from '../ui/Stack';
+
+import { JobFacts } from './JobFacts';
 
 export function JobCard({ job }: { job: Job }): ReactNode {
   const navigation = useNavigation();

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListingStatusPill } from './ListingStatusPill';
 import { isJobOpen, type Job } from '../../../models/jobs';
 import { useFormatter } from '../../hooks/useLanguage';
 import { IconLine } from '../ui/IconLine';
 import { Pill } from '../ui/Pill';
 import { Column, Row } from '../ui/Stack';
+
+import { ListingStatusPill } from './ListingStatusPill';
 
 export function JobFacts({ job }: { job: Job }): ReactNode {
   const { t } = useTranslation();

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { StayFacts } from './StayFacts';
 import type { Stay } from '../../../models/stays';
 import { createThemedStyles } from '../../theme/themedStyles';
 import { RADIUS } from '../../theme/tokens';
@@ -11,6 +10,8 @@ import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Photo } from '../ui/Photo';
 import { Column, Row } from '../ui/Stack';
+
+import { StayFacts } from './StayFacts';
 
 export function StayCard({ stay }: { stay: Stay }): ReactNode {
   const navigation = useNavigation();

@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListingStatusPill } from './ListingStatusPill';
 import { roundToMinorUnits } from '../../../models/money';
 import type { Stay } from '../../../models/stays';
 import { useFormatter } from '../../hooks/useLanguage';
 import { AppText } from '../ui/AppText';
 import { IconLine } from '../ui/IconLine';
 import { Column } from '../ui/Stack';
+
+import { ListingStatusPill } from './ListingStatusPill';
 
 export function StayFacts({ stay }: { stay: Stay }): ReactNode {
   const { t } = useTranslation();

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 
-import { ItemList, type ItemListProps } from './ItemList';
 import type { QueryState } from '../../hooks/queryState';
 import type { Page } from '../../services/firebase/reads';
 import { Skeleton } from '../states/Skeleton';
+
+import { ItemList, type ItemListProps } from './ItemList';
 
 interface PagedQueryState<T> extends QueryState<{ pages: Page<T>[] }> {
   hasNextPage: boolean;

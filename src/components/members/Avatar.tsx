@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Avatar as PaperAvatar } from 'react-native-paper';
 
 import type { MemberCard } from '../../../models/member';
 import { useOptionalMemberId } from '../../hooks/useSession';
 import type { Tone } from '../../theme/palette';
 import { usePalette } from '../../theme/themedStyles';
-import { AppText } from '../ui/AppText';
+import { FONT } from '../../theme/tokens';
 import { IconCircle } from '../ui/Icon';
 import { StoredPhoto } from '../ui/Photo';
 
@@ -24,18 +25,16 @@ export function Avatar({ id, displayName, photoVersion, size = 40 }: AvatarProps
 
   const [initial = ''] = Array.from(displayName);
   const tone = TONES[(initial.codePointAt(0) ?? 0) % TONES.length] ?? 'primary';
-  const circle = { width: size, height: size, borderRadius: size / 2, backgroundColor: palette.tint[tone] };
   return (
-    <View aria-hidden style={[styles.avatar, circle]}>
-      <AppText
-        variant="title"
-        color={tone}
-        allowFontScaling={false}
-        isCentered
-        style={{ fontSize: size * 0.42, lineHeight: size * 0.6 }}
-      >
-        {initial.toUpperCase()}
-      </AppText>
+    <View aria-hidden style={[styles.avatar, { borderRadius: size / 2 }]}>
+      <PaperAvatar.Text
+        label={initial.toUpperCase()}
+        size={size}
+        color={palette.foreground[tone]}
+        maxFontSizeMultiplier={1}
+        labelStyle={[styles.initial, { fontSize: size * 0.42, lineHeight: size }]}
+        style={{ backgroundColor: palette.tint[tone] }}
+      />
       {canSeePhotos && photoVersion && (
         <StoredPhoto
           path={`memberPhotos/${id}`}
@@ -49,5 +48,6 @@ export function Avatar({ id, displayName, photoVersion, size = 40 }: AvatarProps
 }
 
 const styles = StyleSheet.create({
-  avatar: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  avatar: { overflow: 'hidden' },
+  initial: { fontFamily: FONT.bold },
 });

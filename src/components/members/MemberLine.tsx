@@ -1,14 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar } from './Avatar';
-import { BadgePills } from './BadgePills';
 import type { MemberCard } from '../../../models/member';
 import { type DialogAction, useFeedback } from '../../hooks/useFeedback';
 import { useMemberCard } from '../../hooks/useMemberCard';
 import { AppText, ContentText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
 import { Column, Row } from '../ui/Stack';
+
+import { Avatar } from './Avatar';
+import { BadgePills } from './BadgePills';
 
 interface MemberLineProps {
   memberId: string | null;

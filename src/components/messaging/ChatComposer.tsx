@@ -3,10 +3,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Composer } from 'react-native-gifted-chat';
 
-import { AttachButton, type Attachment } from './AttachButton';
-import { useChat } from './ChatContext';
-import { MessageQuote } from './MessageQuote';
-import { getSendKeyProps } from './sendKeyProps';
 import { MAX_MESSAGE_LENGTH, type Message } from '../../../models/messaging';
 import { countCharacters } from '../../../models/text';
 import { useFeedback } from '../../hooks/useFeedback';
@@ -20,6 +16,11 @@ import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
 import { Column, Row } from '../ui/Stack';
 import { useInputState } from '../ui/useInputState';
+
+import { AttachButton, type Attachment } from './AttachButton';
+import { useChat } from './ChatContext';
+import { MessageQuote } from './MessageQuote';
+import { getSendKeyProps } from './sendKeyProps';
 
 const COUNTER_THRESHOLD = MAX_MESSAGE_LENGTH - 200;
 

@@ -1,7 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChatComposer, type ChatComposerProps } from './ChatComposer';
 import type { InboxEntry } from '../../../models/messaging';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useIsBlocked } from '../../hooks/useIsBlocked';
@@ -15,6 +14,8 @@ import { Button } from '../ui/Button';
 import { IconLine } from '../ui/IconLine';
 import { Notice } from '../ui/Notice';
 import { Row } from '../ui/Stack';
+
+import { ChatComposer, type ChatComposerProps } from './ChatComposer';
 
 /** Wraps the composer with what the conversation's state calls for, or replaces it when the chat is closed. */
 export const ChatFooter = memo(function ChatFooter({

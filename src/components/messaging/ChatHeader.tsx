@@ -2,8 +2,6 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useChatMenu } from './useChatMenu';
-import { useEntryLabels } from './useEntryLabels';
 import type { InboxEntry } from '../../../models/messaging';
 import { BackButton } from '../layout/BackButton';
 import { HeaderPanel } from '../layout/HeaderPanel';
@@ -12,6 +10,9 @@ import { Avatar } from '../members/Avatar';
 import { AppText, ContentText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
 import { Column, Row } from '../ui/Stack';
+
+import { useChatMenu } from './useChatMenu';
+import { useEntryLabels } from './useEntryLabels';
 
 export const ChatHeader = memo(function ChatHeader({
   entry,

@@ -2,12 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useEntryLabels } from './useEntryLabels';
 import type { InboxEntry } from '../../../models/messaging';
 import { SPACING } from '../../theme/tokens';
 import { AppText, ContentText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { IconLine } from '../ui/IconLine';
+
+import { useEntryLabels } from './useEntryLabels';
 
 /** Opens every conversation with why the two are connected. */
 export function ChatIntro({ entry }: { entry: InboxEntry }): ReactNode {

@@ -4,13 +4,14 @@ import { StyleSheet } from 'react-native';
 import { type IMessage, Message as GiftedMessage } from 'react-native-gifted-chat';
 import { shallowEqual } from 'react-redux';
 
-import { useChat } from './ChatContext';
-import { ChatDivider } from './ChatDivider';
-import { MessageRow } from './MessageRow';
 import type { DisplayedMessage } from '../../../models/messaging';
 import { useMemberId } from '../../hooks/useSession';
 import { SPACING } from '../../theme/tokens';
 import { IconCircle } from '../ui/Icon';
+
+import { useChat } from './ChatContext';
+import { ChatDivider } from './ChatDivider';
+import { MessageRow } from './MessageRow';
 
 export type ChatItem = IMessage & ComponentProps<typeof MessageRow> & { isFirstUnread: boolean };
 

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
 
-import { InboxSummary } from './InboxSummary';
-import { useChatMenu } from './useChatMenu';
 import type { InboxEntry } from '../../../models/messaging';
 import { createThemedStyles } from '../../theme/themedStyles';
 import { SPACING } from '../../theme/tokens';
 import { Card } from '../ui/Card';
+
+import { InboxSummary } from './InboxSummary';
+import { useChatMenu } from './useChatMenu';
 
 export const InboxRow = memo(function InboxRow({ entry }: { entry: InboxEntry }): ReactNode {
   const navigation = useNavigation();

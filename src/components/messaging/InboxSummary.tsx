@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useEntryLabels } from './useEntryLabels';
 import { getMessageKind, type InboxEntry } from '../../../models/messaging';
 import { useFormatter } from '../../hooks/useLanguage';
 import { useMessageSummary } from '../../hooks/useMessageSummary';
@@ -13,6 +12,8 @@ import { AppText, ContentText } from '../ui/AppText';
 import { CountBadge } from '../ui/CountBadge';
 import { Icon } from '../ui/Icon';
 import { Column, Row } from '../ui/Stack';
+
+import { useEntryLabels } from './useEntryLabels';
 
 export function InboxSummary({ entry }: { entry: InboxEntry }): ReactNode {
   const { t } = useTranslation();

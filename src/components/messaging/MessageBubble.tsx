@@ -2,9 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 
-import { GuideAttachment } from './GuideAttachment';
-import { MessageQuote } from './MessageQuote';
-import { PhotoAttachment } from './PhotoAttachment';
 import type { DeliveryStatus, DisplayedMessage, Message } from '../../../models/messaging';
 import { useFormatter } from '../../hooks/useLanguage';
 import { GRADIENTS } from '../../theme/palette';
@@ -15,6 +12,10 @@ import { AppText } from '../ui/AppText';
 import { Icon, type IconName } from '../ui/Icon';
 import { IconLine } from '../ui/IconLine';
 import { Row } from '../ui/Stack';
+
+import { GuideAttachment } from './GuideAttachment';
+import { MessageQuote } from './MessageQuote';
+import { PhotoAttachment } from './PhotoAttachment';
 
 const STATUS_ICONS: Record<DeliveryStatus, IconName> = {
   pending: 'schedule',

@@ -14,13 +14,14 @@ import { useTranslation } from 'react-i18next';
 import { type NativeScrollEvent, StyleSheet, View } from 'react-native';
 import { disableMaintenanceNotice, GiftedChat } from 'react-native-gifted-chat';
 
-import { ChatDivider } from './ChatDivider';
-import { type ChatItem, ChatItemRow, toChatItems } from './ChatItemRow';
 import type { DisplayedMessage } from '../../../models/messaging';
 import { useFormatter } from '../../hooks/useLanguage';
 import { SPACING } from '../../theme/tokens';
 import { useActionBarInset } from '../layout/KeyboardSafeView';
 import { IconButton } from '../ui/IconButton';
+
+import { ChatDivider } from './ChatDivider';
+import { type ChatItem, ChatItemRow, toChatItems } from './ChatItemRow';
 
 disableMaintenanceNotice();
 

@@ -2,7 +2,6 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useChat } from './ChatContext';
 import { getMessageKind, type Message } from '../../../models/messaging';
 import { useMessageSummary } from '../../hooks/useMessageSummary';
 import { useMemberId } from '../../hooks/useSession';
@@ -11,6 +10,8 @@ import { createThemedStyles } from '../../theme/themedStyles';
 import { SPACING } from '../../theme/tokens';
 import { ContentText } from '../ui/AppText';
 import { Column } from '../ui/Stack';
+
+import { useChat } from './ChatContext';
 
 interface MessageQuoteProps {
   messageId: string;

@@ -3,17 +3,18 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { FailedMessageActions } from './FailedMessageActions';
-import { MessageBubble } from './MessageBubble';
-import { MessageTranslation } from './MessageTranslation';
-import { ScamWarning } from './ScamWarning';
-import { useMessageActions } from './useMessageActions';
 import { type DisplayedMessage, getMessageKind, type Message } from '../../../models/messaging';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useMessageSummary } from '../../hooks/useMessageSummary';
 import { useMemberId } from '../../hooks/useSession';
 import { IconButton } from '../ui/IconButton';
 import { Column, Row } from '../ui/Stack';
+
+import { FailedMessageActions } from './FailedMessageActions';
+import { MessageBubble } from './MessageBubble';
+import { MessageTranslation } from './MessageTranslation';
+import { ScamWarning } from './ScamWarning';
+import { useMessageActions } from './useMessageActions';
 
 interface MessageRowProps {
   message: DisplayedMessage;

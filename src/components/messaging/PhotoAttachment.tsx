@@ -2,11 +2,12 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useChat } from './ChatContext';
 import { RADIUS } from '../../theme/tokens';
 import { PhotoViewer } from '../overlay/PhotoViewer';
 import { Photo } from '../ui/Photo';
 import { Touchable } from '../ui/Touchable';
+
+import { useChat } from './ChatContext';
 
 interface PhotoAttachmentProps {
   messageId: string;

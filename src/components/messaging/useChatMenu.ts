@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { useEntryLabels } from './useEntryLabels';
 import type { ChatState, InboxEntry } from '../../../models/messaging';
 import { type DialogAction, useFeedback } from '../../hooks/useFeedback';
 import { useIsBlocked } from '../../hooks/useIsBlocked';
 import { useSafetyActions } from '../../hooks/useSafetyActions';
 import { useMemberId } from '../../hooks/useSession';
 import { useUpdateChatStateMutation } from '../../store/inboxApi';
+
+import { useEntryLabels } from './useEntryLabels';
 
 /** Returns a function that opens the conversation's menu. */
 export function useChatMenu(entry: InboxEntry): () => void {

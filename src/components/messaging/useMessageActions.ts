@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { useChat } from './ChatContext';
 import type { DisplayedMessage } from '../../../models/messaging';
 import { useCopyText } from '../../hooks/useCopyText';
 import { type DialogAction, useFeedback } from '../../hooks/useFeedback';
 import { useSafetyActions } from '../../hooks/useSafetyActions';
 import { useMemberId } from '../../hooks/useSession';
 import { deleteMessage } from '../../services/messages';
+
+import { useChat } from './ChatContext';
 
 /** Returns a function that lists what can be done with the message. */
 export function useMessageActions(message: DisplayedMessage, onTranslate: () => void): () => DialogAction[] {

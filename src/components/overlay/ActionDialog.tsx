@@ -2,12 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { Overlay } from './Overlay';
 import type { DialogOptions } from '../../hooks/useFeedback';
 import { SPACING } from '../../theme/tokens';
 import { ContentText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Column } from '../ui/Stack';
+
+import { Overlay } from './Overlay';
 
 export function ActionDialog({
   title,

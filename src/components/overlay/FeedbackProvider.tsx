@@ -2,7 +2,6 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { AccessibilityInfo, Keyboard, Platform, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
-import { ActionDialog } from './ActionDialog';
 import { useErrorText } from '../../hooks/useErrorText';
 import {
   type DialogAction,
@@ -11,6 +10,8 @@ import {
   FeedbackContext,
 } from '../../hooks/useFeedback';
 import { FONT, MIN_TOUCH_SIZE, RADIUS } from '../../theme/tokens';
+
+import { ActionDialog } from './ActionDialog';
 
 const TOAST_DURATION_MS = 4000;
 const ACTION_TOAST_DURATION_MS = 8000;

@@ -2,7 +2,6 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
-import { Overlay } from './Overlay';
 import { matchesQuery } from '../../../models/text';
 import type { QueryState } from '../../hooks/queryState';
 import type { Option } from '../../i18n/formatter';
@@ -14,6 +13,8 @@ import { Icon } from '../ui/Icon';
 import { SearchField } from '../ui/SearchField';
 import { Column } from '../ui/Stack';
 import { Touchable } from '../ui/Touchable';
+
+import { Overlay } from './Overlay';
 
 export interface OptionPickerProps {
   title: string;

@@ -10,12 +10,13 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { OverlayHost, type OverlayHostProps } from './OverlayHost';
 import { LANGUAGE_INFO } from '../../../models/languages';
 import { useLanguage } from '../../hooks/useLanguage';
 import { createThemedStyles } from '../../theme/themedStyles';
 import { RADIUS } from '../../theme/tokens';
 import { DirectionView } from '../ui/DirectionView';
+
+import { OverlayHost, type OverlayHostProps } from './OverlayHost';
 
 /** A card over the screen. Paper's Modal is not used, because on iOS it gives a flexible card no height. */
 export function Overlay({

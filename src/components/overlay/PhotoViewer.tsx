@@ -2,11 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Overlay } from './Overlay';
 import { createThemedStyles } from '../../theme/themedStyles';
 import { SPACING } from '../../theme/tokens';
 import { IconButton } from '../ui/IconButton';
 import { StoredPhoto } from '../ui/Photo';
+
+import { Overlay } from './Overlay';
 
 interface PhotoViewerProps {
   path: string;

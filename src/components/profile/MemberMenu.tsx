@@ -2,12 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ProfileHeader } from './ProfileHeader';
 import { useMemberId } from '../../hooks/useSession';
 import { useProfileQuery } from '../../store/memberApi';
 import { QueryView } from '../states/QueryView';
 import { Card } from '../ui/Card';
 import { LinkRow } from '../ui/LinkRow';
+
+import { ProfileHeader } from './ProfileHeader';
 
 const MENU_GROUPS = [
   [

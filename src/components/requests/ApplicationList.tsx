@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type RequestActions, RequestCard } from './RequestCard';
 import type { Application } from '../../../models/applications';
 import { isolateLeftToRight } from '../../../models/text';
 import { useMemberId } from '../../hooks/useSession';
@@ -13,6 +12,8 @@ import {
 import { PagedList } from '../lists/PagedList';
 import { useLayoutDirection } from '../ui/DirectionView';
 import { IconLine } from '../ui/IconLine';
+
+import { type RequestActions, RequestCard } from './RequestCard';
 
 export function ApplicationList({ side, status }: Omit<RequestFilter, 'memberId'>): ReactNode {
   const { t } = useTranslation();

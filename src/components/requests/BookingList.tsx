@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type RequestActions, RequestCard } from './RequestCard';
 import { type Booking, countNights, hasCheckInPassed, isBookingActive } from '../../../models/bookings';
 import { useFormatter } from '../../hooks/useLanguage';
 import { useMemberId } from '../../hooks/useSession';
@@ -13,6 +12,8 @@ import {
 import { PagedList } from '../lists/PagedList';
 import { IconLine } from '../ui/IconLine';
 import { Column } from '../ui/Stack';
+
+import { type RequestActions, RequestCard } from './RequestCard';
 
 export function BookingList({ side, status }: Omit<RequestFilter, 'memberId'>): ReactNode {
   const { t } = useTranslation();

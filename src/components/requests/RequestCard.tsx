@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { REQUEST_ACTION_KINDS, RequestActionButton, type RequestActionKind } from './RequestActionButton';
 import type { Application } from '../../../models/applications';
 import type { Booking } from '../../../models/bookings';
 import type { ReportTarget } from '../../../models/reports';
@@ -17,6 +16,8 @@ import { ContentText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Pill } from '../ui/Pill';
 import { Row, SplitRow } from '../ui/Stack';
+
+import { REQUEST_ACTION_KINDS, RequestActionButton, type RequestActionKind } from './RequestActionButton';
 
 export type RequestStatus = Application['status'] | Booking['status'];
 export type RequestActions = Partial<Record<RequestActionKind, () => Promise<void>>>;

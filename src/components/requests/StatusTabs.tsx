@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { RequestStatus } from './RequestCard';
 import { FilterTabs } from '../ui/Chips';
+
+import type { RequestStatus } from './RequestCard';
 
 interface StatusTabsProps {
   statuses: RequestStatus[];

@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from './EmptyState';
-import { Skeleton } from './Skeleton';
-import { StaleNotice } from './StaleNotice';
 import { isConnectionError } from '../../../models/errors';
 import type { QueryState } from '../../hooks/queryState';
 import { useRefresh } from '../../hooks/useRefresh';
 import { toErrorInfo } from '../../services/firebase/toErrorInfo';
+
+import { EmptyState } from './EmptyState';
+import { Skeleton } from './Skeleton';
+import { StaleNotice } from './StaleNotice';
 
 /** What a query shows while it has no data: loading, failed, or gone (`null`). */
 export function QueryPlaceholder({ query }: { query: QueryState<unknown> }): ReactNode {

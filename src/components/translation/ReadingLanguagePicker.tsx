@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useTranslationLanguages } from './useTranslationLanguages';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { setPreferences } from '../../store/preferencesSlice';
 import { OptionPicker } from '../overlay/OptionPicker';
+
+import { useTranslationLanguages } from './useTranslationLanguages';
 
 interface ReadingLanguagePickerProps {
   sourceLang?: string;

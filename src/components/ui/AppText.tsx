@@ -2,12 +2,13 @@ import type { ReactNode } from 'react';
 import type { TextProps } from 'react-native';
 import { Text } from 'react-native-paper';
 
-import { useLayoutDirection } from './DirectionView';
 import { getTextDirection, type TextDirection } from '../../../models/text';
 import { getTextAlign } from '../../i18n/direction';
 import type { Foreground } from '../../theme/palette';
 import { usePalette } from '../../theme/themedStyles';
 import { TYPOGRAPHY } from '../../theme/tokens';
+
+import { useLayoutDirection } from './DirectionView';
 
 interface AppTextProps extends TextProps {
   children: ReactNode;

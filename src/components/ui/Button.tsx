@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native-paper';
 
-import { AppText } from './AppText';
-import { GradientFill } from './GradientFill';
-import { Icon, type IconName } from './Icon';
-import { Touchable } from './Touchable';
 import type { Foreground } from '../../theme/palette';
 import { createThemedStyles, usePalette } from '../../theme/themedStyles';
 import { RADIUS, SPACING } from '../../theme/tokens';
+
+import { AppText } from './AppText';
+import { GradientFill } from './GradientFill';
+import { Icon, type IconName } from './Icon';
+import { FilledTouchable } from './Touchable';
 
 type ButtonVariant = 'primary' | 'tonal' | 'danger' | 'text';
 
@@ -43,7 +44,7 @@ export function Button({
   const palette = usePalette();
   const color = LABEL_COLORS[variant];
   return (
-    <Touchable
+    <FilledTouchable
       onPress={() => onPress()}
       disabled={isLoading}
       aria-busy={isLoading}
@@ -55,7 +56,7 @@ export function Button({
       <AppText variant={isCompact ? 'label' : 'subtitle'} color={color} isCentered>
         {label}
       </AppText>
-    </Touchable>
+    </FilledTouchable>
   );
 }
 

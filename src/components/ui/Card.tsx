@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 
-import { AppText } from './AppText';
-import { Touchable } from './Touchable';
 import type { Tone } from '../../theme/palette';
 import { createThemedStyles, usePalette } from '../../theme/themedStyles';
 import { RADIUS, SHADOW, SPACING } from '../../theme/tokens';
+
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
 
 interface CardProps extends Pick<ViewProps, 'style' | 'testID' | 'onLayout'> {
   children: ReactNode;

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { SPACING } from '../../theme/tokens';
+
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
-import { SPACING } from '../../theme/tokens';
 
 interface CheckboxProps {
   label: string;

@@ -2,13 +2,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
-import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
-import { Row } from './Stack';
-import { Touchable, type TouchableProps } from './Touchable';
 import type { Option } from '../../i18n/formatter';
 import { createThemedStyles } from '../../theme/themedStyles';
 import { RADIUS, SPACING } from '../../theme/tokens';
+
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Row } from './Stack';
+import { FilledTouchable, type TouchableProps } from './Touchable';
 
 export type ChipOption<T extends string> = Option<T> & { icon?: IconName };
 
@@ -21,12 +22,12 @@ interface ChipProps extends Omit<TouchableProps, 'children'> {
 export function Chip({ label, icon, isSelected = false, ...props }: ChipProps): ReactNode {
   const styles = useStyles();
   return (
-    <Touchable {...props} style={[styles.chip, isSelected && styles.selectedChip]}>
+    <FilledTouchable {...props} style={[styles.chip, isSelected && styles.selectedChip]}>
       {icon && <Icon name={icon} size={18} color={isSelected ? 'onPrimary' : 'primary'} />}
       <AppText variant="label" color={isSelected ? 'onPrimary' : 'text'}>
         {label}
       </AppText>
-    </Touchable>
+    </FilledTouchable>
   );
 }
 

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { AppText } from './AppText';
 import { usePalette } from '../../theme/themedStyles';
 import { RADIUS } from '../../theme/tokens';
+
+import { AppText } from './AppText';
 
 const MAX_SHOWN_COUNT = 99;
 

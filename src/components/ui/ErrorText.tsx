@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { AppText } from './AppText';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+
+import { AppText } from './AppText';
 
 export function ErrorText({ text }: { text: string }): ReactNode {
   useAnnouncement(text);

@@ -2,9 +2,10 @@ import { MaterialIcons, type MaterialIconsIconName } from '@react-native-vector-
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { useLayoutDirection } from './DirectionView';
 import type { Foreground, Tone } from '../../theme/palette';
 import { usePalette } from '../../theme/themedStyles';
+
+import { useLayoutDirection } from './DirectionView';
 
 export type IconName = MaterialIconsIconName;
 

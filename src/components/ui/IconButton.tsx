@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 
-import { Icon, type IconName } from './Icon';
-import { Touchable } from './Touchable';
 import type { Foreground } from '../../theme/palette';
 import { createThemedStyles } from '../../theme/themedStyles';
 import { MIN_TOUCH_SIZE } from '../../theme/tokens';
+
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
 
 type IconButtonVariant = 'plain' | 'subtle' | 'tonal' | 'filled' | 'overlay';
 

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { Foreground } from '../../theme/palette';
+
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Stack';
-import type { Foreground } from '../../theme/palette';
 
 interface IconLineProps {
   icon: IconName;

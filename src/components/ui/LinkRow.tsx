@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { SPACING } from '../../theme/tokens';
+
 import { AppText, ContentText } from './AppText';
 import { type Appearance, Icon, IconCircle, type IconName } from './Icon';
 import { Column } from './Stack';
 import { Touchable, type TouchableProps } from './Touchable';
-import { SPACING } from '../../theme/tokens';
 
 interface LinkRowProps extends Pick<TouchableProps, 'role' | 'testID'> {
   icon: IconName;

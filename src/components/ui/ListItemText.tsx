@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import type { Tone } from '../../theme/palette';
+
 import { AppText } from './AppText';
 import { Column, Row } from './Stack';
-import type { Tone } from '../../theme/palette';
 
 interface ListItemTextProps {
   /** `null` shows a bullet. */

@@ -1,14 +1,15 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppText, ContentText } from './AppText';
-import { Icon, type IconName } from './Icon';
-import { Column, Row } from './Stack';
-import { Touchable } from './Touchable';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { Tone } from '../../theme/palette';
 import { usePalette } from '../../theme/themedStyles';
 import { RADIUS, SPACING } from '../../theme/tokens';
+
+import { AppText, ContentText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Column, Row } from './Stack';
+import { Touchable } from './Touchable';
 
 interface NoticeProps {
   text: string;

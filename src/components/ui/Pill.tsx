@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
-import { Row } from './Stack';
 import type { Tone } from '../../theme/palette';
 import { usePalette } from '../../theme/themedStyles';
 import { RADIUS, SPACING } from '../../theme/tokens';
+
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Row } from './Stack';
 
 interface PillProps {
   label: string;

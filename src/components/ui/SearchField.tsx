@@ -2,12 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native';
 
+import { createThemedStyles, usePalette } from '../../theme/themedStyles';
+import { FONT, RADIUS, SPACING, TYPOGRAPHY } from '../../theme/tokens';
+
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Row } from './Stack';
 import { useInputState } from './useInputState';
-import { createThemedStyles, usePalette } from '../../theme/themedStyles';
-import { FONT, RADIUS, SPACING, TYPOGRAPHY } from '../../theme/tokens';
 
 interface SearchFieldProps {
   placeholder: string;

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from './AppText';
 import { SPACING } from '../../theme/tokens';
+
+import { AppText } from './AppText';
 
 export function SectionHeading({ children }: { children: string }): ReactNode {
   return (

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 
-import { AppText } from './AppText';
-import { Row } from './Stack';
-import { Touchable } from './Touchable';
 import type { Option } from '../../i18n/formatter';
 import { createThemedStyles } from '../../theme/themedStyles';
 import { RADIUS, SPACING } from '../../theme/tokens';
+
+import { AppText } from './AppText';
+import { Row } from './Stack';
+import { FilledTouchable } from './Touchable';
 
 interface SegmentedTabsProps<T extends string> {
   options: Option<T>[];
@@ -23,7 +24,7 @@ export function SegmentedTabs<T extends string>({
   return (
     <Row role="tablist" gap="none" isWrapping style={styles.track}>
       {options.map(({ value, label }) => (
-        <Touchable
+        <FilledTouchable
           key={value}
           role="tab"
           aria-selected={value === selectedValue}
@@ -33,7 +34,7 @@ export function SegmentedTabs<T extends string>({
           <AppText variant="label" color={value === selectedValue ? 'primary' : 'secondary'} isCentered>
             {label}
           </AppText>
-        </Touchable>
+        </FilledTouchable>
       ))}
     </Row>
   );

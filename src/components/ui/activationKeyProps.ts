@@ -1,6 +1,6 @@
-import type { PressableProps } from 'react-native';
+import type { TouchableProps } from './Touchable';
 
 /** Phones activate any focused control with Space themselves. */
-export function getActivationKeyProps(_props: Pick<PressableProps, 'role' | 'onPress'>): object {
+export function getActivationKeyProps(_props: Pick<TouchableProps, 'role' | 'onPress'>): object {
   return {};
 }

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import type { TextInputProps, TextStyle } from 'react-native';
 
-import { useLayoutDirection } from './DirectionView';
 import { getTextDirection } from '../../../models/text';
+
+import { useLayoutDirection } from './DirectionView';
 
 interface InputState {
   isFocused: boolean;

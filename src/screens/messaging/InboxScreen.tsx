@@ -6,6 +6,7 @@ import { INBOX_FOLDERS, INBOX_PAGE_SIZE, type InboxEntry, type InboxFolder } fro
 import { matchesQuery } from '../../../models/text';
 import { Screen } from '../../components/layout/Screen';
 import { ItemList } from '../../components/lists/ItemList';
+import { PendingMentorRequests } from '../../components/mentors/PendingMentorRequests';
 import { InboxRow } from '../../components/messaging/InboxRow';
 import type { EmptyStateProps } from '../../components/states/EmptyState';
 import { SearchField } from '../../components/ui/SearchField';
@@ -13,7 +14,6 @@ import { SegmentedTabs } from '../../components/ui/SegmentedTabs';
 import { useMemberId } from '../../hooks/useSession';
 import { useInboxQuery } from '../../store/inboxApi';
 import { useProfileQuery } from '../../store/memberApi';
-import { PendingMentorRequests } from '../../components/mentors/PendingMentorRequests';
 
 /** Search runs on the device, so it loads up to this many of the newest conversations. */
 const SEARCH_ENTRY_COUNT = 2000;

@@ -1,9 +1,10 @@
 import { onAuthStateChanged, signInWithCustomToken, signOut } from 'firebase/auth';
 
+import type { SessionToken } from '../../../models/calls';
+
 import { getBackend } from './backend';
 import type { Unsubscribe } from './listeners';
 import { withTimeout } from './withTimeout';
-import type { SessionToken } from '../../../models/calls';
 
 // The server allows ten minutes. The rest is left for receiving and typing a code.
 const RECENT_SIGN_IN_MS = 5 * 60_000;

@@ -1,7 +1,8 @@
 import { httpsCallable } from 'firebase/functions';
 
-import { getBackend } from './backend';
 import type { CallInput, CallName, CallOutput } from '../../../models/calls';
+
+import { getBackend } from './backend';
 
 const DEFAULT_TIMEOUT_MS = 15_000;
 const TIMEOUTS_MS: Partial<Record<CallName, number>> = { translateGuide: 55_000, deleteAccount: 55_000 };

@@ -1,9 +1,10 @@
 import { doc, limit, onSnapshot } from 'firebase/firestore';
 import type { z } from 'zod';
 
+import type { QuerySpec } from '../../../models/querySpec';
+
 import { getBackend } from './backend';
 import { buildQuery, parseSnapshot } from './snapshots';
-import type { QuerySpec } from '../../../models/querySpec';
 
 // The listeners skip snapshots from Firestore's memory cache: offline they are empty, and would replace
 // the stored copy. Metadata changes are included in order to see the step from cache to server.

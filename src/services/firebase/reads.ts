@@ -1,12 +1,13 @@
 import { doc, getDocFromServer, getDocsFromServer, limit, startAfter, Timestamp } from 'firebase/firestore';
 import { z } from 'zod';
 
+import type { QuerySpec } from '../../../models/querySpec';
+
 import { getBackend } from './backend';
 import { reconnectUnlessRecent } from './reconnect';
 import { buildQuery, parseSnapshot, parseSnapshots } from './snapshots';
 import { toErrorInfo } from './toErrorInfo';
 import { withTimeout } from './withTimeout';
-import type { QuerySpec } from '../../../models/querySpec';
 
 // These reads insist on the server, because with no connection getDocs resolves with an empty result.
 

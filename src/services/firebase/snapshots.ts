@@ -10,8 +10,9 @@ import {
 } from 'firebase/firestore';
 import type { z } from 'zod';
 
-import { getBackend } from './backend';
 import type { QuerySpec } from '../../../models/querySpec';
+
+import { getBackend } from './backend';
 
 export function buildQuery(spec: QuerySpec, ...constraints: QueryConstraint[]): Query {
   const ordering = spec.orderBy ? [orderBy(...spec.orderBy), orderBy(documentId(), spec.orderBy[1])] : [];

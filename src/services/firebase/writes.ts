@@ -1,11 +1,12 @@
 import { collection, doc, serverTimestamp, writeBatch } from 'firebase/firestore';
 import { z } from 'zod';
 
+import type { DocumentWrite } from '../../../models/writes';
+
 import { getBackend } from './backend';
 import { fetchVisibleDocument } from './reads';
 import { toErrorInfo } from './toErrorInfo';
 import { withTimeout } from './withTimeout';
-import type { DocumentWrite } from '../../../models/writes';
 
 /** `superseded`: an earlier try had already created the document, with other values. */
 type WriteResult = 'written' | 'superseded';

@@ -1,5 +1,6 @@
-import { parseStoredJson, readTexts } from './keyValue';
 import { type DeviceState, deviceStateSchema } from '../../../models/deviceState';
+
+import { parseStoredJson, readTexts } from './keyValue';
 
 export const DEVICE_STATE_KEYS = deviceStateSchema.keyof().options;
 

@@ -1,6 +1,7 @@
+import { AppError } from '../../../models/errors';
+
 import { clearCache } from './cache';
 import { writeTexts } from './keyValue';
-import { AppError } from '../../../models/errors';
 
 /** Stores data that exists nowhere else. When storage is full, the cache gives up its space first. */
 export async function writeDurably(key: string, value: unknown): Promise<void> {

@@ -1,9 +1,10 @@
 import { type BaseQueryApi, copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import type { z } from 'zod';
 
+import { readCache, type Retention } from '../../services/storage/cache';
+
 import { api, type TagType } from './api';
 import { createCacheWriter, getShownData, type RequestResult, toResult } from './requests';
-import { readCache, type Retention } from '../../services/storage/cache';
 
 export interface CacheOptions<T, Arg> {
   schema: z.ZodType<T>;

@@ -1,8 +1,9 @@
 import type { z } from 'zod';
 
+import { fetchVisibleDocument } from '../../services/firebase/reads';
+
 import type { TagType } from './api';
 import { defineCachedQuery } from './cachedQuery';
-import { fetchVisibleDocument } from '../../services/firebase/reads';
 
 /** Reads one document of `collection` by id. The result is `null` when it is gone or hidden. */
 export function defineDocumentQuery<T>(

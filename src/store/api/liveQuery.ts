@@ -2,12 +2,13 @@ import type { Dispatch } from '@reduxjs/toolkit';
 import { type BaseQueryApi, copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import { z } from 'zod';
 
-import { api } from './api';
-import type { CacheOptions } from './cachedQuery';
-import { createCacheWriter, getShownData, type RequestResult, toResult } from './requests';
 import type { LiveList, Observer, Unsubscribe } from '../../services/firebase/listeners';
 import { withTimeout } from '../../services/firebase/withTimeout';
 import { readCache } from '../../services/storage/cache';
+
+import { api } from './api';
+import type { CacheOptions } from './cachedQuery';
+import { createCacheWriter, getShownData, type RequestResult, toResult } from './requests';
 
 interface LiveQueryOptions<T, Arg> extends CacheOptions<T, Arg> {
   watch(arg: Arg, observer: Observer<T>): Unsubscribe;

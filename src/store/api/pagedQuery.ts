@@ -1,12 +1,13 @@
 import type { BaseQueryApi } from '@reduxjs/toolkit/query';
 import { z } from 'zod';
 
-import type { TagType } from './api';
-import { type CacheOptions, scheduleRefresh } from './cachedQuery';
-import { createCacheWriter, getShownData, type RequestResult, toResult } from './requests';
 import type { QuerySpec } from '../../../models/querySpec';
 import { type Cursor, cursorSchema, fetchPage, type Page } from '../../services/firebase/reads';
 import { readCache } from '../../services/storage/cache';
+
+import type { TagType } from './api';
+import { type CacheOptions, scheduleRefresh } from './cachedQuery';
+import { createCacheWriter, getShownData, type RequestResult, toResult } from './requests';
 
 interface PagedQueryOptions<T, Arg> extends CacheOptions<T, Arg> {
   getQuery(arg: Arg): QuerySpec;

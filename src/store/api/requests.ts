@@ -6,6 +6,7 @@ import { callFunction } from '../../services/firebase/callFunction';
 import { toErrorInfo } from '../../services/firebase/toErrorInfo';
 import { type Retention, writeCache } from '../../services/storage/cache';
 import type { RootState } from '../createStore';
+
 import type { TagType } from './api';
 
 export type RequestResult<T> = { data: T } | { error: ErrorInfo };

@@ -7,9 +7,10 @@ import {
   test as base,
 } from '@playwright/test';
 
+import { APP_ORIGIN } from '../../../dev/emulatorConfig';
+
 import { Device, isBackendUrl } from './Device';
 import { firestore, type Member } from './records';
-import { APP_ORIGIN } from '../../../dev/emulatorConfig';
 
 interface Fixtures {
   /** Opens the app in an empty browser. */

@@ -1,3 +1,5 @@
+import type { RootParamList, TabParamList } from '../../../src/navigation/types';
+
 import type { Device } from './Device';
 import { expect } from './fixtures';
 import {
@@ -10,7 +12,6 @@ import {
   type Member,
   NEXT_YEAR,
 } from './records';
-import type { RootParamList, TabParamList } from '../../../src/navigation/types';
 
 type ScreenName = Exclude<keyof RootParamList, 'Main'> | keyof TabParamList;
 

@@ -1,10 +1,11 @@
+import { createSessionToken } from '../../../functions/src/signIn/accounts';
+import { listDisplayedMessages, mergeNewestPage, mergeOlderPage } from '../../../models/messageHistory';
+import { listQueuedWrites } from '../../../models/writes';
+
 import { createMemoryStorage } from './createMemoryStorage';
 import { FaultProxy } from './FaultProxy';
 import { loadAppModules } from './loadAppModules';
 import { waitUntil } from './waitUntil';
-import { createSessionToken } from '../../../functions/src/signIn/accounts';
-import { listDisplayedMessages, mergeNewestPage, mergeOlderPage } from '../../../models/messageHistory';
-import { listQueuedWrites } from '../../../models/writes';
 
 /** A member's phone with one conversation open. Only its storage survives a restart of the app. */
 export class Device {

@@ -3,10 +3,11 @@ import { randomUUID } from 'node:crypto';
 import { deleteApp, getApp, initializeApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
 
-import { waitUntil } from './waitUntil';
 import { setEmulatorEnvironment } from '../../../dev/stack/emulatorApi';
 import { getConversationId } from '../../../functions/src/messaging/conversation';
 import { getRef } from '../../../functions/src/shared/database';
+
+import { waitUntil } from './waitUntil';
 
 /** The functions emulator has one queue, so an event may wait behind hundreds of others. */
 const TRIGGER_QUEUE_TIMEOUT_MS = 300_000;

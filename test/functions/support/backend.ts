@@ -1,8 +1,9 @@
+import { setEmulatorEnvironment } from '../../../dev/stack/emulatorApi';
+import { createFunctions } from '../../../functions/src/createFunctions';
+
 import { clearDatabase } from './database';
 import { createEventLog } from './eventLog';
 import { createTestProviders } from './providers';
-import { setEmulatorEnvironment } from '../../../dev/stack/emulatorApi';
-import { createFunctions } from '../../../functions/src/createFunctions';
 
 /** The Firestore client needs these for its requests and retries. */
 const REAL_TIMER_APIS = [

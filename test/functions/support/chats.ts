@@ -1,6 +1,7 @@
-import { addData, readData, readField, SERVER_TIME, writeData } from './database';
 import { getConversationId } from '../../../functions/src/messaging/conversation';
 import { inboxEntrySchema } from '../../../models/messaging';
+
+import { addData, readData, readField, SERVER_TIME, writeData } from './database';
 
 const EMPTY_CONTENT = { text: '', replyToId: null, guideId: null, thumbnail: null };
 

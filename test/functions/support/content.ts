@@ -1,8 +1,9 @@
 import { getFirestore } from 'firebase-admin/firestore';
 
-import { readCollection } from './database';
 import { publishDocuments } from '../../../scripts/content/publishDocuments';
 import { toDocuments } from '../../../scripts/content/toDocuments';
+
+import { readCollection } from './database';
 
 export function buildGuide(id, fields = {}) {
   return {

@@ -1,6 +1,7 @@
+import { getReportKey } from '../../../models/reports';
+
 import { events } from './backend';
 import { readCollection, SERVER_TIME, writeData } from './database';
-import { getReportKey } from '../../../models/reports';
 
 export function addReport(reporterId, targetType, targetId, conversationId = null) {
   const report = { targetType, targetId, conversationId, reason: 'scam', createdAt: SERVER_TIME };

@@ -1,12 +1,13 @@
 import { act, fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
 
-import { setStoredAuthSession } from './firebase/auth';
-import { HISTORY_ENTRY, MEMBER } from './fixtures/members';
 import { App } from '../../../App';
 import type { Preferences } from '../../../models/deviceState';
 import { navigationRef } from '../../../src/navigation/navigationRef';
 import type { Backend } from '../../../src/services/firebase/backend';
 import { writeDurably } from '../../../src/services/storage/writeDurably';
+
+import { setStoredAuthSession } from './firebase/auth';
+import { HISTORY_ENTRY, MEMBER } from './fixtures/members';
 
 export const BACKEND = { operatorEmail: 'operator@example.org' } as Backend;
 const PHONE_LAYOUT = { x: 0, y: 0, width: 390, height: 700 };

@@ -1,7 +1,8 @@
 import { getFirestore } from 'firebase-admin/firestore';
 
-import { getClient } from './database';
 import { setBackend } from '../../../src/services/firebase/backend';
+
+import { getClient } from './database';
 
 /** Makes the app's services send their requests as `actor`. */
 export function connectServicesAs(actor) {

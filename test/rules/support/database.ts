@@ -5,9 +5,10 @@ import { setLogLevel } from 'firebase/firestore';
 import { deleteApp, getApp, initializeApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
 
-import { buildAccount, INITIAL_DOCUMENTS, PAST_DATE, SERVER_TIME } from './documents';
 import { EMULATORS } from '../../../dev/emulatorConfig';
 import { setEmulatorEnvironment } from '../../../dev/stack/emulatorApi';
+
+import { buildAccount, INITIAL_DOCUMENTS, PAST_DATE, SERVER_TIME } from './documents';
 
 /** No trigger runs in this project, so only the tests change its data. */
 const RULES_PROJECT_ID = 'demo-firstfoot-rules';

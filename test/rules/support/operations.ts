@@ -10,8 +10,9 @@ import {
   where,
 } from 'firebase/firestore';
 
-import { getClient, seedDocuments } from './database';
 import { matchFields } from '../../../models/querySpec';
+
+import { getClient, seedDocuments } from './database';
 
 /** Any error but a refusal is rethrown, so that a malformed request cannot pass for a denied one. */
 async function getVerdict(request) {

@@ -1,5 +1,6 @@
-import { readTexts } from './support/locales';
 import { INTERFACE_LANGUAGES, LANGUAGE_INFO } from '../../../models/languages';
+
+import { readTexts } from './support/locales';
 
 /** Five tab labels share a screen that is 320 points wide. */
 const MAX_TAB_LABEL_LENGTH = 9;

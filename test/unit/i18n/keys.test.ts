@@ -1,6 +1,7 @@
-import { getPluralCategory, listEmptyKeys, readTexts, stripPluralSuffix } from './support/locales';
 import { ERROR_CODES } from '../../../models/errors';
 import { INTERFACE_LANGUAGES } from '../../../models/languages';
+
+import { getPluralCategory, listEmptyKeys, readTexts, stripPluralSuffix } from './support/locales';
 
 const englishKeys = Object.keys(readTexts('en'));
 const plainKeys = englishKeys.filter((key) => !getPluralCategory(key));

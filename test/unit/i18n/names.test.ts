@@ -1,5 +1,6 @@
-import { listEmptyKeys, readNames, TRANSLATED_LANGUAGES } from './support/locales';
 import { INTERFACE_LANGUAGES } from '../../../models/languages';
+
+import { listEmptyKeys, readNames, TRANSLATED_LANGUAGES } from './support/locales';
 
 describe('the country, language and currency names', () => {
   it.each(TRANSLATED_LANGUAGES)('have the same codes in %s as in English', (language) => {

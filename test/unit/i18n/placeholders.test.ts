@@ -1,5 +1,6 @@
-import { getPluralCategory, readTexts, stripPluralSuffix } from './support/locales';
 import { INTERFACE_LANGUAGES } from '../../../models/languages';
+
+import { getPluralCategory, readTexts, stripPluralSuffix } from './support/locales';
 
 const SAMPLE_COUNTS = Array.from({ length: 200 }, (_, index) => index);
 const englishTexts = readTexts('en');

@@ -1,6 +1,7 @@
+import { createProviders } from '../../../functions/src/providers/createProviders';
+
 import { startHttpServer } from './support/httpServer';
 import { startSmtpServer } from './support/smtpServer';
-import { createProviders } from '../../../functions/src/providers/createProviders';
 
 it.each([
   ['unset', {}],

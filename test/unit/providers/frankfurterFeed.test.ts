@@ -1,5 +1,6 @@
-import { STALLED_RESPONSES, startHttpServer } from './support/httpServer';
 import { createFrankfurterFeed } from '../../../functions/src/providers/frankfurterFeed';
+
+import { STALLED_RESPONSES, startHttpServer } from './support/httpServer';
 
 const EUR_ROW = { date: '2027-01-08', base: 'USD', quote: 'EUR', rate: 0.91 };
 

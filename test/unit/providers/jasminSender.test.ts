@@ -1,5 +1,6 @@
-import { STALLED_RESPONSES, startHttpServer } from './support/httpServer';
 import { createJasminSender } from '../../../functions/src/providers/jasminSender';
+
+import { STALLED_RESPONSES, startHttpServer } from './support/httpServer';
 
 const CREDENTIALS = { username: 'firstfoot', password: 'p&ss=1' };
 const PHONE_NUMBER = '+493012345678';

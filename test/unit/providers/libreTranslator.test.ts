@@ -1,7 +1,8 @@
 import { inspect } from 'node:util';
 
-import { STALLED_RESPONSES, startHttpServer } from './support/httpServer';
 import { createLibreTranslator } from '../../../functions/src/providers/libreTranslator';
+
+import { STALLED_RESPONSES, startHttpServer } from './support/httpServer';
 
 let server;
 

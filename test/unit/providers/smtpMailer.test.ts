@@ -1,5 +1,6 @@
-import { startSmtpServer } from './support/smtpServer';
 import { createSmtpMailer } from '../../../functions/src/providers/smtpMailer';
+
+import { startSmtpServer } from './support/smtpServer';
 
 let server;
 

@@ -1,5 +1,6 @@
-import { buildIndex, searchTitles } from './support/buildIndex';
 import type { SearchIndex } from '../../../models/search/SearchIndex';
+
+import { buildIndex, searchTitles } from './support/buildIndex';
 
 let index: SearchIndex;
 

@@ -1,7 +1,8 @@
 import * as fc from 'fast-check';
 
-import { buildIndexOfTitles, searchTitles } from './support/buildIndex';
 import { MAX_QUERY_LENGTH, type SearchIndex } from '../../../models/search/SearchIndex';
+
+import { buildIndexOfTitles, searchTitles } from './support/buildIndex';
 
 const TITLES = [
   'Bürgeramt',

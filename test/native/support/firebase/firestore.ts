@@ -1,8 +1,9 @@
 // Stands in for the reads, listeners, writes and reconnect modules of src/services/firebase.
 import { z } from 'zod';
 
-import { database } from './database';
 import { AppError } from '../../../../models/errors';
+
+import { database } from './database';
 
 let idCount = 0;
 
