@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
-import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { type AccessibilityProps, Pressable, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
 import { MIN_TOUCH_SIZE } from '../../theme/tokens';
 
 import { getActivationKeyProps } from './activationKeyProps';
 
-type PressHandlerName = 'onPress' | 'onLongPress' | 'onPressIn' | 'onPressOut';
-
-export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | PressHandlerName> {
+export interface TouchableProps extends AccessibilityProps {
+  testID?: string;
+  disabled?: boolean;
   onPress(): void;
   onLongPress?(): void;
   style?: StyleProp<ViewStyle>;
