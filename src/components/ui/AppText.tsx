@@ -36,7 +36,7 @@ export function AppText({
       {...props}
       style={[
         TYPOGRAPHY[variant],
-        { color: palette.foreground[color], flexShrink: 1, textAlign, writingDirection },
+        { color: palette.foreground[color], flexShrink: 1, minWidth: 0, textAlign, writingDirection },
         style,
       ]}
     />

@@ -24,7 +24,7 @@ export async function renderApp(overrides: Partial<Preferences> = {}) {
 /** The chat and the calendar render nothing before a layout event, which the test renderer never sends. */
 export async function sendLayoutEvents(root) {
   for (const view of root.findAll(({ type, props }) => type === 'View' && props.onLayout)) {
-    await fireEventAsync(view, 'layout', { nativeEvent: { layout: PHONE_LAYOUT } });
+    await fireEventAsync(view, 'layout', { persist: jest.fn(), nativeEvent: { layout: PHONE_LAYOUT } });
   }
 }
 
