@@ -27,7 +27,7 @@ export function InboxSummary({ entry }: { entry: InboxEntry }): ReactNode {
           <ContentText variant="subtitle" numberOfLines={1}>
             {otherMember.displayName}
           </ContentText>
-          <AppText variant="caption" color="secondary">
+          <AppText variant="caption" color="secondary" style={styles.time}>
             {formatTimestamp(entry.lastMessageAt)}
           </AppText>
         </Row>
@@ -83,6 +83,7 @@ function Preview({ entry }: { entry: InboxEntry }): ReactNode {
 
 const styles = StyleSheet.create({
   spread: { justifyContent: 'space-between' },
+  time: { flexShrink: 0, maxWidth: '50%' },
   previewRow: { marginTop: 2 },
   prefix: { flexShrink: 0 },
 });
